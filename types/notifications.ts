@@ -1,0 +1,43 @@
+import type { Instant } from './records';
+
+/** `undetermined` means that the system prompt can still be shown. */
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface Reminder {
+  taskId: string;
+  dueAt: Instant;
+  title: string;
+  body: string;
+}
+
+export interface ScheduledReminder extends Reminder {
+  notificationId: string;
+}
+
+/** A tap on a notification (`open`), or on its Done or Tomorrow button. */
+export interface ReminderResponse {
+  action: 'open' | 'done' | 'tomorrow';
+  taskId: string;
+  /** The task's `dueAt` when it was scheduled; identifies a stale response. */
+  dueAt: Instant;
+}
+
+export interface NotificationScheduler {
+  getPermission(): Promise<NotificationPermission>;
+  requestPermission(): Promise<NotificationPermission>;
+  listScheduled(): Promise<ScheduledReminder[]>;
+  /** Returns the notification id. `reminder.dueAt` must be in the future. */
+  schedule(reminder: Reminder): Promise<string>;
+  cancel(notificationId: string): Promise<void>;
+  /** Cancels pending notifications. Delivered ones stay on screen. */
+  cancelAll(): Promise<void>;
+  /** Removes delivered notifications from the notification centre. */
+  dismissAll(): Promise<void>;
+  /**
+   * Also delivers the response that launched the app. A response can arrive
+   * more than once. Returns the function that unsubscribes.
+   */
+  subscribeToResponses(
+    listener: (response: ReminderResponse) => void
+  ): () => void;
+}
