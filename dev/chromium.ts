@@ -1,0 +1,26 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = [
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'google-chrome-stable',
+];
+
+/** Returns `CHROMIUM_PATH`, or else the first Chromium executable on `PATH`. */
+export function findChromiumPath(): string {
+  const configuredPath = process.env['CHROMIUM_PATH'];
+  if (configuredPath) return configuredPath;
+
+  const directories = (process.env['PATH'] ?? '').split(path.delimiter);
+  const executablePath = EXECUTABLE_NAMES.flatMap(name =>
+    directories.map(directory => path.join(directory, name))
+  ).find(candidate => existsSync(candidate));
+  if (executablePath === undefined) {
+    throw new Error(
+      `Chromium not found: set CHROMIUM_PATH, or add one of ${EXECUTABLE_NAMES.join(', ')} to PATH`
+    );
+  }
+  return executablePath;
+}
