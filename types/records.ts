@@ -37,7 +37,7 @@ export interface Batch extends DayOffsets {
   nextStep: string;
   notes: string;
   /**
-   * The status at the last write. Only `done` is authoritative: the other
+   * The status when the batch was last written. Only `done` is authoritative: the other
    * values change with the date, so readers call `deriveBatchStatus`.
    */
   status: BatchStatus;

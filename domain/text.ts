@@ -1,0 +1,70 @@
+/** Letters that Unicode normalisation does not decompose. */
+const LETTER_FOLDS: Record<string, string> = {
+  ø: 'o',
+  ł: 'l',
+  ß: 'ss',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ı: 'i',
+  æ: 'ae',
+  œ: 'oe',
+  ς: 'σ',
+};
+const FOLDED_LETTERS = new RegExp(
+  `[${Object.keys(LETTER_FOLDS).join('')}]`,
+  'g'
+);
+
+/** Removes case, accents and extra whitespace, for comparing what users typed. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/\p{M}/gu, '')
+    .replace(FOLDED_LETTERS, letter => LETTER_FOLDS[letter] ?? letter)
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Groups thousands as English text does: 10,000. */
+export function formatInteger(value: number): string {
+  return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
+/** "1 batch", "2 batches". */
+export function formatCount(
+  count: number,
+  singular: string,
+  plural: string = `${singular}s`
+): string {
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
+}
+
+export function formatBatchCount(count: number): string {
+  return formatCount(count, 'batch', 'batches');
+}
+
+/** "75%", or "—" when there is no rate. */
+export function formatRate(ratePct: number | null): string {
+  return ratePct === null ? '—' : `${ratePct}%`;
+}
+
+/** "today", "tomorrow", "in 3 days", "yesterday", "3 days ago". */
+export function formatDayDistance(days: number): string {
+  if (days === 0) return 'today';
+  if (days === 1) return 'tomorrow';
+  if (days === -1) return 'yesterday';
+  return days > 0 ? `in ${days} days` : `${-days} days ago`;
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Joins the non-empty parts with a middle dot. */
+export function joinDetails(
+  ...parts: (string | null | undefined | false)[]
+): string {
+  return parts.filter(Boolean).join(' · ');
+}
