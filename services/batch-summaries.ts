@@ -1,0 +1,24 @@
+import { summarizeBatches, type BatchSummary } from '@/domain/batch-summary';
+import { listIds } from '@/domain/collections';
+import type { Batch, Season } from '@/types/records';
+
+import type { ServiceContext } from './service-context';
+
+/** Reads at most three observations per batch, in three queries. Keeps the order of `batches`. */
+export async function loadBatchSummaries(
+  context: ServiceContext,
+  seasons: readonly Season[],
+  batches: readonly Batch[]
+): Promise<BatchSummary[]> {
+  const { repository } = context;
+  const batchIds = listIds(batches);
+  const observationLists = await Promise.all([
+    repository.findObservationPerBatch('last', { batchIds }),
+    repository.findObservationPerBatch('first', { batchIds, hasSprouts: true }),
+    repository.findObservationPerBatch('last', { batchIds, hasPhoto: true }),
+  ]);
+  return summarizeBatches(
+    { seasons, batches, observations: observationLists.flat() },
+    context.getToday()
+  );
+}

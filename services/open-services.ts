@@ -1,0 +1,44 @@
+import type { Platform } from '@/types/platform';
+
+import { BatchService } from './batch.service';
+import { ObservationDraftService } from './observation-draft.service';
+import { ObservationService } from './observation.service';
+import { ReminderService } from './reminder.service';
+import { SeasonService } from './season.service';
+import { ServiceContext } from './service-context';
+import { SettingsService } from './settings.service';
+import { StartupService } from './startup.service';
+import { TaskService } from './task.service';
+
+export interface Services {
+  context: ServiceContext;
+  startup: StartupService;
+  batches: BatchService;
+  observations: ObservationService;
+  observationDrafts: ObservationDraftService;
+  tasks: TaskService;
+  reminders: ReminderService;
+  seasons: SeasonService;
+  settings: SettingsService;
+}
+
+/** Opens the database and creates the services. Rejects when it cannot be opened. */
+export async function openServices(platform: Platform): Promise<Services> {
+  const context = new ServiceContext(platform, await platform.openRepository());
+  const reminders = new ReminderService(context);
+  const settings = new SettingsService(context);
+  const observationDrafts = new ObservationDraftService(context);
+  const startup = new StartupService(context, reminders, observationDrafts);
+  await startup.initializeNewDatabase();
+  return {
+    context,
+    startup,
+    batches: new BatchService(context, reminders, settings),
+    observations: new ObservationService(context),
+    observationDrafts,
+    tasks: new TaskService(context, reminders),
+    reminders,
+    seasons: new SeasonService(context, reminders),
+    settings,
+  };
+}

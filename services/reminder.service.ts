@@ -1,0 +1,159 @@
+import { indexById, listIds } from '@/domain/collections';
+import { SerialQueue } from '@/domain/serial-queue';
+import { joinDetails } from '@/domain/text';
+import type { NotificationPermission, Reminder } from '@/types/notifications';
+
+import { listOpenSeasons } from './record-lookup';
+import type { ServiceContext } from './service-context';
+
+/** iOS keeps only 64 pending notifications. */
+const MAX_PENDING_REMINDERS = 60;
+
+/** `failed` means that the last reconciliation could not schedule everything. */
+export type ReminderStatus = NotificationPermission | 'failed';
+
+function isSameReminder(first: Reminder, second: Reminder): boolean {
+  return (
+    first.dueAt === second.dueAt &&
+    first.title === second.title &&
+    first.body === second.body
+  );
+}
+
+export class ReminderService {
+  private readonly queue = new SerialQueue();
+  private status: ReminderStatus | null = null;
+  // The library's list can outlive Android's alarms, so the first
+  // reconciliation after launch schedules everything again.
+  private isScheduledListReliable = false;
+
+  constructor(private readonly context: ServiceContext) {}
+
+  async getStatus(): Promise<ReminderStatus> {
+    return this.status ?? this.context.platform.notifications.getPermission();
+  }
+
+  /** Shows the system prompt if it can still be shown. */
+  async requestPermission(): Promise<ReminderStatus> {
+    const { notifications } = this.context.platform;
+    if ((await notifications.getPermission()) === 'undetermined') {
+      await notifications.requestPermission();
+    }
+    return this.reconcileReminders();
+  }
+
+  /**
+   * Makes the pending notifications match the database. Never rejects. Call it
+   * after `runWrite`, not inside it.
+   */
+  reconcileReminders(): Promise<ReminderStatus> {
+    return this.queue.enqueue(async () => {
+      const previousStatus = this.status;
+      this.status = await this.applyExpectedReminders().catch(
+        () => 'failed' as const
+      );
+      if (this.status !== previousStatus) this.context.notifyChange();
+      return this.status;
+    });
+  }
+
+  /** `runWrite`, then `reconcileReminders`. */
+  async runWriteAndReconcile<Result>(
+    operation: () => Promise<Result>
+  ): Promise<Result> {
+    const result = await this.context.runWrite(operation);
+    await this.reconcileReminders();
+    return result;
+  }
+
+  private async applyExpectedReminders(): Promise<ReminderStatus> {
+    const { notifications } = this.context.platform;
+    if (!this.isScheduledListReliable) {
+      await notifications.cancelAll();
+      this.isScheduledListReliable = true;
+    }
+    const permission = await notifications.getPermission();
+    const reminders =
+      permission === 'granted' ? await this.loadExpectedReminders() : [];
+    const remindersByTaskId = new Map(
+      reminders.map(item => [item.taskId, item])
+    );
+    const notificationIdsByTaskId = new Map<string, string>();
+
+    for (const scheduled of await notifications.listScheduled()) {
+      const expected = remindersByTaskId.get(scheduled.taskId);
+      if (expected && isSameReminder(expected, scheduled)) {
+        notificationIdsByTaskId.set(scheduled.taskId, scheduled.notificationId);
+      } else {
+        await notifications.cancel(scheduled.notificationId);
+      }
+    }
+
+    let hasFailure = false;
+    for (const reminder of reminders) {
+      if (notificationIdsByTaskId.has(reminder.taskId)) continue;
+      try {
+        notificationIdsByTaskId.set(
+          reminder.taskId,
+          await notifications.schedule(reminder)
+        );
+      } catch {
+        hasFailure = true;
+      }
+    }
+    await this.storeNotificationIds(notificationIdsByTaskId);
+    return hasFailure ? 'failed' : permission;
+  }
+
+  private async loadExpectedReminders(): Promise<Reminder[]> {
+    const { repository, platform } = this.context;
+    const tasks = await repository.findTasks({
+      seasonIds: listIds(listOpenSeasons(await repository.findSeasons())),
+      isOpen: true,
+      hasReminder: true,
+      excludeArchivedBatches: true,
+      dueFrom: new Date(
+        platform.clock.getCurrentTime().getTime() + 1
+      ).toISOString(),
+      limit: MAX_PENDING_REMINDERS,
+    });
+    const batchesById = indexById(
+      await repository.findBatches({
+        ids: tasks.flatMap(task => task.batchId ?? []),
+      })
+    );
+    return tasks.map(({ id, dueAt, title, batchId }) => {
+      const batch = batchId === null ? undefined : batchesById.get(batchId);
+      const body = batch
+        ? joinDetails(batch.variety, batch.location)
+        : 'Due now';
+      return { taskId: id, dueAt, title, body };
+    });
+  }
+
+  private storeNotificationIds(
+    notificationIdsByTaskId: Map<string, string>
+  ): Promise<void> {
+    const { repository } = this.context;
+    return this.context.runExclusive(async () => {
+      const tasksWithId = indexById(
+        await repository.findTasks({ hasNotificationId: true })
+      );
+      const tasksWithoutId = await repository.findTasks({
+        ids: [...notificationIdsByTaskId.keys()].filter(
+          taskId => !tasksWithId.has(taskId)
+        ),
+      });
+      const tasks = [...tasksWithId.values(), ...tasksWithoutId].flatMap(
+        task => {
+          const notificationId = notificationIdsByTaskId.get(task.id) ?? null;
+          return notificationId === task.notificationId
+            ? []
+            : { ...task, notificationId };
+        }
+      );
+      if (tasks.length > 0)
+        await repository.commitChanges({ upserts: { tasks } });
+    });
+  }
+}
