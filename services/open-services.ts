@@ -1,6 +1,7 @@
 import type { Platform } from '@/types/platform';
 
 import { BatchService } from './batch.service';
+import { BatchCsvService } from './csv/batch-csv.service';
 import { ObservationDraftService } from './observation-draft.service';
 import { ObservationService } from './observation.service';
 import { ReminderService } from './reminder.service';
@@ -14,6 +15,7 @@ export interface Services {
   context: ServiceContext;
   startup: StartupService;
   batches: BatchService;
+  batchCsv: BatchCsvService;
   observations: ObservationService;
   observationDrafts: ObservationDraftService;
   tasks: TaskService;
@@ -34,6 +36,7 @@ export async function openServices(platform: Platform): Promise<Services> {
     context,
     startup,
     batches: new BatchService(context, reminders, settings),
+    batchCsv: new BatchCsvService(context),
     observations: new ObservationService(context),
     observationDrafts,
     tasks: new TaskService(context, reminders),
