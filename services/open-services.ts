@@ -1,10 +1,14 @@
 import type { Platform } from '@/types/platform';
 
+import { BackupService } from './backup/backup.service';
+import { RestoreService } from './backup/restore.service';
 import { BatchService } from './batch.service';
 import { BatchCsvService } from './csv/batch-csv.service';
+import { ObservationCsvService } from './csv/observation-csv.service';
 import { ObservationDraftService } from './observation-draft.service';
 import { ObservationService } from './observation.service';
 import { ReminderService } from './reminder.service';
+import { ResetService } from './reset.service';
 import { SeasonService } from './season.service';
 import { ServiceContext } from './service-context';
 import { SettingsService } from './settings.service';
@@ -22,6 +26,10 @@ export interface Services {
   reminders: ReminderService;
   seasons: SeasonService;
   settings: SettingsService;
+  backups: BackupService;
+  restore: RestoreService;
+  observationCsv: ObservationCsvService;
+  reset: ResetService;
 }
 
 /** Opens the database and creates the services. Rejects when it cannot be opened. */
@@ -43,5 +51,9 @@ export async function openServices(platform: Platform): Promise<Services> {
     reminders,
     seasons: new SeasonService(context, reminders),
     settings,
+    backups: new BackupService(context),
+    restore: new RestoreService(context, reminders),
+    observationCsv: new ObservationCsvService(context),
+    reset: new ResetService(context, reminders),
   };
 }

@@ -1,4 +1,7 @@
+import { DateTime } from 'luxon';
 import Papa from 'papaparse';
+
+import type { Instant } from '@/types/records';
 
 const BYTE_ORDER_MARK = '\uFEFF';
 const LINE_END = '\r\n';
@@ -25,4 +28,11 @@ export function unescapeFormula(text: string): string {
   return text.startsWith("'") && FORMULA_PATTERN.test(text)
     ? text.slice(1)
     : text;
+}
+
+/** ISO 8601 with the local UTC offset, so that the cell shows the time that the user saw. */
+export function formatCsvInstant(instant: Instant): string | null {
+  return DateTime.fromMillis(Date.parse(instant)).toISO({
+    suppressMilliseconds: true,
+  });
 }
