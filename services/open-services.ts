@@ -5,6 +5,7 @@ import { RestoreService } from './backup/restore.service';
 import { BatchService } from './batch.service';
 import { BatchCsvService } from './csv/batch-csv.service';
 import { ObservationCsvService } from './csv/observation-csv.service';
+import { ImportService } from './import/import.service';
 import { ObservationDraftService } from './observation-draft.service';
 import { ObservationService } from './observation.service';
 import { ReminderService } from './reminder.service';
@@ -20,6 +21,7 @@ export interface Services {
   startup: StartupService;
   batches: BatchService;
   batchCsv: BatchCsvService;
+  imports: ImportService;
   observations: ObservationService;
   observationDrafts: ObservationDraftService;
   tasks: TaskService;
@@ -45,6 +47,7 @@ export async function openServices(platform: Platform): Promise<Services> {
     startup,
     batches: new BatchService(context, reminders, settings),
     batchCsv: new BatchCsvService(context),
+    imports: new ImportService(context),
     observations: new ObservationService(context),
     observationDrafts,
     tasks: new TaskService(context, reminders),
