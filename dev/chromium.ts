@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { env } from 'node:process';
 
 const EXECUTABLE_NAMES = [
   'chromium',
@@ -10,10 +11,10 @@ const EXECUTABLE_NAMES = [
 
 /** Returns `CHROMIUM_PATH`, or else the first Chromium executable on `PATH`. */
 export function findChromiumPath(): string {
-  const configuredPath = process.env['CHROMIUM_PATH'];
+  const configuredPath = env['CHROMIUM_PATH'];
   if (configuredPath) return configuredPath;
 
-  const searchPath: string = process.env['PATH'] ?? '';
+  const searchPath: string = env['PATH'] ?? '';
   const directories = searchPath.split(path.delimiter);
   const executablePath = EXECUTABLE_NAMES.flatMap(name =>
     directories.map(directory => path.join(directory, name))

@@ -1,7 +1,7 @@
+import { chromium } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { chromium } from '@playwright/test';
 
 import { findChromiumPath } from '../chromium';
 
