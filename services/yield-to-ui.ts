@@ -1,5 +1,9 @@
 const TIME_SLICE_MS = 16;
 
+function startTimer(): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, 0));
+}
+
 /**
  * Returns a function to await in each iteration of a long loop. Once per time
  * slice it waits for a timer, because awaiting a promise alone never lets the
@@ -7,9 +11,12 @@ const TIME_SLICE_MS = 16;
  */
 export function createUiYielder(): () => Promise<void> {
   let sliceStartMs = Date.now();
+  // Started with the slice, so that the timer's minimum delay is not idle time.
+  let timer = startTimer();
   return async () => {
     if (Date.now() - sliceStartMs < TIME_SLICE_MS) return;
-    await new Promise(resolve => setTimeout(resolve, 0));
+    await timer;
     sliceStartMs = Date.now();
+    timer = startTimer();
   };
 }

@@ -51,8 +51,12 @@ export class NodeFileStore implements FileStore {
     return bavail * bsize;
   }
 
-  readFile(path: string): Promise<Uint8Array> {
-    return fs.readFile(this.resolvePath(path));
+  async readFile(path: string): Promise<Uint8Array> {
+    const { buffer, byteOffset, length } = await fs.readFile(
+      this.resolvePath(path)
+    );
+    // A plain array, as on a phone: jszip converts a Buffer one byte at a time.
+    return new Uint8Array(buffer, byteOffset, length);
   }
 
   async writeFile(path: string, bytes: Uint8Array): Promise<void> {

@@ -25,6 +25,16 @@ export function calculateZipSize(sources: readonly ZipSource[]): number {
   );
 }
 
+function concatenateChunks(chunks: readonly Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(sumBy(chunks, chunk => chunk.length));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
 /** Each entry's content is a promise, which stays pending until its resolver is called. */
 function createZipStream(
   sources: readonly ZipSource[],
@@ -45,7 +55,7 @@ function createZipStream(
   return { stream, resolvers };
 }
 
-/** Writes uncompressed entries, with only one of them in memory at a time. */
+/** Writes uncompressed entries, with at most three of them in memory at a time. */
 export async function writeZip(
   writer: AppendWriter,
   sources: readonly ZipSource[],
@@ -60,20 +70,24 @@ export async function writeZip(
   const totalSize = calculateZipSize(sources);
   let writtenSize = 0;
   async function appendChunks(): Promise<void> {
-    for (const chunk of chunks.splice(0)) {
-      await writer.append(chunk);
-      writtenSize += chunk.length;
-      await monitor.yieldOrCancel();
-    }
+    if (chunks.length === 0) return;
+    const bytes = concatenateChunks(chunks.splice(0));
+    await writer.append(bytes);
+    writtenSize += bytes.length;
     monitor.reportProgress(writtenSize, totalSize);
   }
 
-  for (const source of sources) {
+  let content = await sources[0]?.readBytes();
+  for (let nextIndex = 1; content; nextIndex += 1) {
     // Removed from the list, because a resolver retains its promise.
-    resolvers.shift()?.(await source.readBytes());
-    // jszip emits an entry once it has the CRC of the whole content.
-    await runner.runUntil(() => chunks.length > 0);
-    await appendChunks();
+    resolvers.shift()?.(content);
+    // Reads the next entry and writes the previous one while jszip calculates
+    // this one's CRC, after which it emits the whole entry.
+    [content] = await Promise.all([
+      sources[nextIndex]?.readBytes(),
+      appendChunks(),
+      runner.runUntil(() => chunks.length > 0),
+    ]);
   }
   await runner.runUntil();
   await appendChunks();
