@@ -7,11 +7,16 @@ import {
 export type CellKind = 'date' | 'number' | 'text';
 
 const PLACEHOLDER =
-  /^(?:[-‐-―?]*|#?n\/?a|null|nan|tb[acd]|unknown|not (?:yet|sown(?: yet)?))$/i;
+  /^(?:\?+|#?n\/?a|null|nan|tb[acd]|unknown|not (?:yet|sown(?: yet)?))$/i;
 
-/** True for an empty cell, and for what people write in place of a missing number or date. */
+/** True for an empty cell and for dashes, which people type in any kind of column. */
+export function isBlankCell(cell: string): boolean {
+  return /^[-‐-―]*$/.test(cell);
+}
+
+/** True for a blank cell, and for what people write in place of a missing number or date. */
 export function isMissingValue(cell: string): boolean {
-  return cell === '' || PLACEHOLDER.test(cell);
+  return isBlankCell(cell) || PLACEHOLDER.test(cell);
 }
 
 export function getCellKind(cell: string): CellKind {

@@ -3,8 +3,7 @@ import type { z } from 'zod';
 
 import type { CalendarDate } from '@/types/records';
 
-import { seasonNameSchema } from '../schemas/fields';
-import { isMissingValue } from './cell-kind';
+import { isBlankCell, isMissingValue } from './cell-kind';
 import {
   isDateSerialNumber,
   isDateWithoutYear,
@@ -16,6 +15,7 @@ import {
   isPlainInteger,
   parseIntegerCell,
 } from './number-text';
+import { seasonNameSchema } from '../schemas/fields';
 
 export type CellResult<Value> = { value: Value } | { cause: string };
 export type CellReader<Value> = (cell: string) => CellResult<Value>;
@@ -46,7 +46,7 @@ export function createLineReader(schema: z.ZodString): CellReader<string> {
 }
 
 export function readSeasonName(cell: string): CellResult<string | null> {
-  if (cell === '') return { value: null };
+  if (isBlankCell(cell) || /^#?n\/a$/i.test(cell)) return { value: null };
   // A column of years that is formatted with decimals holds `2026.0`.
   return createLineReader(seasonNameSchema)(
     cell.replace(/^(\d{4})[.,]0+$/, '$1')

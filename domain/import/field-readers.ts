@@ -5,7 +5,7 @@ import type { CalendarDate } from '@/types/records';
 import * as fields from '../schemas/fields';
 import { foldText } from '../text';
 import type { ImportAnswers } from './answers';
-import { isMissingValue } from './cell-kind';
+import { isBlankCell, isMissingValue } from './cell-kind';
 import {
   allowMissingValue,
   createDateReader,
@@ -66,7 +66,7 @@ function joinVarietyAndCrop(variety: string, crop: string): string {
   if (isMissingValue(crop) || foldText(variety).includes(foldText(crop))) {
     return variety;
   }
-  return isMissingValue(variety) ? crop : `${variety} ${crop}`;
+  return isBlankCell(variety) ? crop : `${variety} ${crop}`;
 }
 
 /** Among several columns, one that is not headed as notes keeps its heading: "Soil: peat-free". */

@@ -119,8 +119,9 @@ const HEADING_RULES: readonly HeadingRule[] = [
   { field: 'nextStep', headings: 'next step, next steps, next action, to do' },
   {
     field: 'notes',
-    headings: 'notes, note, comments, comment, remarks, remark, description',
+    headings: 'notes, note, comments, comment',
   },
+  { field: 'notes', isGeneric: true, headings: 'remarks, remark, description' },
 ];
 
 // A bracketed unit such as "(g)" or "(%)" changes what the column holds, so it stays.

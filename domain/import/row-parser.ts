@@ -1,15 +1,16 @@
 import type { CalendarDate, DayOffsets, Instant } from '@/types/records';
 
+import type { ImportAnswers } from './answers';
+import { isBlankCell } from './cell-kind';
+import { validateValue } from './cell-readers';
+import { createFieldReaders, type FieldReaders } from './field-readers';
+import type { Spreadsheet, SpreadsheetRow } from './spreadsheet';
+import { isTotalsRow } from './totals-row';
 import type { BatchInput } from '../schemas/batch-form';
 import { instantSchema } from '../schemas/fields';
 import { describeCountLimit } from '../schemas/observation-form';
 import { offsetsFormSchema } from '../schemas/offsets-form';
 import { toFieldText } from '../schemas/typed-text';
-import type { ImportAnswers } from './answers';
-import { validateValue } from './cell-readers';
-import { createFieldReaders, type FieldReaders } from './field-readers';
-import type { Spreadsheet, SpreadsheetRow } from './spreadsheet';
-import { isTotalsRow } from './totals-row';
 
 const EXTRA_CELLS_CAUSE =
   'This row has more values than there are headings. A value that contains a comma or a semicolon needs quotation marks around it.';
@@ -156,7 +157,9 @@ export function createRowParser(
     }
     const hasValue =
       row.hasExtraCells ||
-      row.cells.some((cell, index) => cell !== '' && columnFields[index]);
+      row.cells.some(
+        (cell, index) => columnFields[index] && !isBlankCell(cell)
+      );
     return hasValue ? readRow(readers, row) : null;
   };
 }

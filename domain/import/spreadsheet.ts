@@ -5,7 +5,7 @@ import { createHeadingKey } from './headings';
 import { SpreadsheetError } from './spreadsheet-error';
 import { detectTableLayout, HEADER_SEARCH_ROW_COUNT } from './table-layout';
 
-export const MAX_ROW_COUNT = 20_000;
+const MAX_ROW_COUNT = 20_000;
 const MAX_COLUMN_COUNT = 200;
 const SAMPLE_CELL_COUNT = 20;
 const SEPARATOR_LINE = /^"?sep=([,;\t|])[^\n]*\n/i;
@@ -86,17 +86,20 @@ function readTable(fileText: string): { headings: string[]; rows: CsvRow[] } {
     : { headings: [], rows: rows.slice(startIndex) };
 }
 
-function assertImportable(headings: readonly string[], rowCount: number): void {
-  if (rowCount === 0) {
-    throw new SpreadsheetError(
-      'No data rows: rowCount=0',
-      'This file has no rows to import. It needs a row of headings, then one row for each batch.'
-    );
-  }
+function assertRowLimit(rowCount: number): void {
   if (rowCount > MAX_ROW_COUNT) {
     throw new SpreadsheetError(
       `rowCount exceeds MAX_ROW_COUNT=${MAX_ROW_COUNT}`,
       `This file has more than ${formatInteger(MAX_ROW_COUNT)} rows. Split it into smaller files and import them one at a time.`
+    );
+  }
+}
+
+function assertHasBatches(headings: readonly string[], rowCount: number): void {
+  if (rowCount === 0) {
+    throw new SpreadsheetError(
+      'No data rows: rowCount=0',
+      'This file has no rows to import. It needs a row of headings, then one row for each batch.'
     );
   }
   const keys = headings.filter(Boolean).map(createHeadingKey);
@@ -134,7 +137,9 @@ export function parseSpreadsheet(
   const rows = table.rows.filter(({ cells }) =>
     cells.some((cell, index) => cell !== (headings[index] ?? ''))
   );
-  assertImportable(headings, rows.length);
+  // The limit counts repeated headers too, because the parse stops just beyond it.
+  assertRowLimit(table.rows.length);
+  assertHasBatches(headings, rows.length);
   const headerLength = headings.length || Infinity;
   const indexes = listFilledColumnIndexes(rows).filter(
     index => index < headerLength

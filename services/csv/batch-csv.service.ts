@@ -1,5 +1,3 @@
-import { DateTime } from 'luxon';
-
 import { calculateBatchDates, hasWindow } from '@/domain/batch-dates';
 import type { BatchSummary } from '@/domain/batch-summary';
 import { listIds } from '@/domain/collections';
@@ -13,7 +11,7 @@ import {
   type ExportScope,
 } from '../share-export';
 import { createUiYielder } from '../yield-to-ui';
-import { encodeCsv } from './write-csv';
+import { encodeCsv, formatCsvInstant } from './write-csv';
 
 /** The import matches these names, so a change here needs one in `domain/import/headings.ts`. */
 const COLUMN_NAMES = [
@@ -55,10 +53,7 @@ function listCells(summary: BatchSummary): CellValue[] {
     archived: batch.archived ? 'yes' : 'no',
     sproutedCount: latestObservation && latestObservation.sproutedCount,
     observedAt:
-      latestObservation &&
-      DateTime.fromMillis(Date.parse(latestObservation.observedAt)).toISO({
-        suppressMilliseconds: true,
-      }),
+      latestObservation && formatCsvInstant(latestObservation.observedAt),
     germinationRatePct: summary.germinationRatePct,
   };
   return COLUMN_NAMES.map(name => cells[name]);
