@@ -42,7 +42,7 @@ export function validateValue<Value>(
 }
 
 export function createLineReader(schema: z.ZodString): CellReader<string> {
-  return cell => validateValue(schema, cell.replace(/\s*\n\s*/g, ' '));
+  return cell => validateValue(schema, cell.replace(/ ?\n\s*/g, ' '));
 }
 
 export function readSeasonName(cell: string): CellResult<string | null> {

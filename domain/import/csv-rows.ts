@@ -13,15 +13,23 @@ export interface CsvRows {
   malformedRowNumber: number | null;
 }
 
-/** papaparse reads a quotation mark that follows a space as ordinary text. */
-function trimAroundQuotedCells(text: string, delimiter: string): string {
-  const boundary = `[${delimiter}\\n]`;
+/**
+ * Rewrites two typed forms that papaparse misreads: spaces around a quoted
+ * cell, and an unquoted cell that opens with a quoted word, such as
+ * `"Sungold" tomato`.
+ */
+function normalizeQuotedCells(text: string, delimiter: string): string {
+  const boundary = `${delimiter}\\n`;
+  // The bound keeps the regular expression's stack small; no valid cell reaches it.
+  const quotedCell = '"[^"]*(?:""[^"]*){0,5000}"';
+  const quotedWordCell = `"[^"${boundary}]+"[^"${boundary}][^${boundary}]*`;
   return text.replace(
     new RegExp(
-      `(^|${boundary})[ \\u00a0]*("[^"]*(?:""[^"]*)*")[ \\u00a0]*(?=${boundary}|$)`,
+      `(^|[${boundary}])[ \\u00a0]*(?:(${quotedCell})[ \\u00a0]*(?=[${boundary}]|$)|(${quotedWordCell}))`,
       'g'
     ),
-    '$1$2'
+    (_match, start: string, quotedText: string | undefined, rawText: string) =>
+      start + (quotedText ?? `"${rawText.replaceAll('"', '""')}"`)
   );
 }
 
@@ -33,7 +41,7 @@ export function parseCsvRows(
 ): CsvRows {
   const result: CsvRows = { rows: [], malformedRowNumber: null };
   let rowNumber = 0;
-  Papa.parse<string[]>(trimAroundQuotedCells(text, delimiter), {
+  Papa.parse<string[]>(normalizeQuotedCells(text, delimiter), {
     delimiter,
     newline: '\n',
     step: ({ data, errors }, parser) => {

@@ -21,6 +21,7 @@ const MONTH_NAMES = [
   'november',
   'december',
 ];
+const MAX_DATE_LENGTH = 60;
 const FIRST_TWO_DIGIT_YEAR = 1970;
 
 const WEEKDAY_PREFIX = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/;
@@ -31,6 +32,7 @@ const COMPACT_DATE = /^((?:19|20)\d\d)(\d\d)(\d\d)$/;
 const DATE_CHARACTERS = /^[\da-z\s./,'’‐-―-]+$/;
 
 function splitDateText(cell: string): string[] {
+  if (cell.length > MAX_DATE_LENGTH) return [];
   const text = cell
     .toLowerCase()
     .replace(WEEKDAY_PREFIX, '')

@@ -4,6 +4,7 @@ import type { CalendarDate } from '@/types/records';
 
 import * as fields from '../schemas/fields';
 import { foldText } from '../text';
+import { abbreviateCell } from './abbreviate-cell';
 import type { ImportAnswers } from './answers';
 import { isBlankCell, isMissingValue } from './cell-kind';
 import {
@@ -51,13 +52,8 @@ export class FieldReader<Value> {
 
   /** Puts the column and the cell's text before `cause`. */
   describeCause(row: SpreadsheetRow, cause: string): string {
-    const text = this.getText(row).replace(/\s+/g, ' ');
-    if (text === '') return `${this.label} is empty. ${cause}`;
-    const quotedText =
-      text.length > MAX_QUOTED_LENGTH
-        ? `${text.slice(0, MAX_QUOTED_LENGTH)}…`
-        : text;
-    return `${this.label} is “${quotedText}”. ${cause}`;
+    const text = abbreviateCell(this.getText(row), MAX_QUOTED_LENGTH);
+    return `${this.label} is ${text === '' ? 'empty' : `“${text}”`}. ${cause}`;
   }
 }
 

@@ -114,7 +114,7 @@ const HEADING_RULES: readonly HeadingRule[] = [
     headings: 'transplant days, transplant day, days to transplant',
   },
   { field: 'status', headings: 'status' },
-  { field: 'status', isGeneric: true, headings: 'stage, done, finished' },
+  { field: 'status', isGeneric: true, headings: 'done, finished' },
   { field: 'archived', headings: 'archived' },
   { field: 'nextStep', headings: 'next step, next steps, next action, to do' },
   {

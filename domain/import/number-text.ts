@@ -5,7 +5,7 @@ const THOUSANDS_WITH_FRACTION =
   /^(\d{1,3})(?!(.)\d{3}\2)[\s'’.,](\d{3})[.,]0+$/;
 const THREE_DIGIT_SUFFIX = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const SCIENTIFIC = /^\d(?:[.,](\d+))?e\+?(\d+)$/i;
-const UNIT_SUFFIX = /\s*(?:seeds?|sprouts?|pcs|days?)$/i;
+const UNIT_SUFFIX = /\s?(?:seeds?|sprouts?|pcs|days?)$/i;
 
 export function isPlainInteger(text: string): boolean {
   return PLAIN_INTEGER.test(text);

@@ -13,7 +13,7 @@ import { offsetsFormSchema } from '../schemas/offsets-form';
 import { toFieldText } from '../schemas/typed-text';
 
 const EXTRA_CELLS_CAUSE =
-  'This row has more values than there are headings. A value that contains a comma or a semicolon needs quotation marks around it.';
+  'This row has more cells than there are headings. Put quotation marks around a value that contains a comma or a semicolon, or remove the extra one.';
 
 export interface ImportedCount {
   sproutedCount: number;

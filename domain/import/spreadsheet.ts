@@ -25,7 +25,7 @@ export interface SpreadsheetRow {
   rowNumber: number;
   /** One for each of `Spreadsheet.columns`. */
   cells: string[];
-  /** True when a value lies beyond the header, as after an unquoted delimiter. */
+  /** True when the row runs beyond the header, as after an unquoted delimiter. */
   hasExtraCells: boolean;
 }
 
@@ -141,6 +141,10 @@ export function parseSpreadsheet(
   assertRowLimit(table.rows.length);
   assertHasBatches(headings, rows.length);
   const headerLength = headings.length || Infinity;
+  // An empty cell beyond the header is harmless only when most rows end in a delimiter.
+  const hasTrailingDelimiters =
+    rows.filter(({ cells }) => cells.length > headerLength).length * 2 >
+    rows.length;
   const indexes = listFilledColumnIndexes(rows).filter(
     index => index < headerLength
   );
@@ -157,7 +161,9 @@ export function parseSpreadsheet(
     rows: rows.map(({ rowNumber, cells }) => ({
       rowNumber,
       cells: indexes.map(index => unescapeCell(cells[index] ?? '')),
-      hasExtraCells: cells.slice(headerLength).some(Boolean),
+      hasExtraCells: cells
+        .slice(headerLength)
+        .some(cell => cell !== '' || !hasTrailingDelimiters),
     })),
   };
 }

@@ -16,7 +16,7 @@ export interface TableLayout {
 }
 
 interface RatedLayout extends TableLayout {
-  matchedFieldCount: number;
+  headerScore: number;
   /** Filled cells in the rows that are as long as the table's first row. */
   alignedCellCount: number;
 }
@@ -29,15 +29,16 @@ function hasOnlyText(row: CsvRow): boolean {
   return listFilledCells(row).every(cell => getCellKind(cell) === 'text');
 }
 
-function countMatchedFields(row: CsvRow): number {
+/** Higher for a row that is more like a header; 0 for one that is not. */
+function scoreHeader(row: CsvRow): number {
   const fields = new Set(
     listFilledCells(row).flatMap(cell => findHeadingRule(cell)?.field ?? [])
   );
+  const hasName = fields.has('variety') || fields.has('crop');
   // One match can be an ordinary value, such as the location "Shelf".
-  const isConvincing =
-    fields.size > 1 ||
-    ((fields.has('variety') || fields.has('crop')) && hasOnlyText(row));
-  return isConvincing ? fields.size : 0;
+  if (fields.size < 2 && !hasName) return 0;
+  // A title such as "Name:, Jo, Year:, 2026" has matches too, but also a value.
+  return hasOnlyText(row) ? fields.size : fields.size - 1;
 }
 
 /** Titles fill fewer cells than the rows of the table. */
@@ -49,20 +50,19 @@ function findFirstWideRowIndex(rows: readonly CsvRow[]): number {
 
 function rateLayout(text: string, delimiter: string): RatedLayout {
   const { rows } = parseCsvRows(text, delimiter, HEADER_SEARCH_ROW_COUNT);
-  const matchCounts = rows.map(countMatchedFields);
-  const matchedFieldCount = Math.max(0, ...matchCounts);
+  const scores = rows.map(scoreHeader);
+  const headerScore = Math.max(0, ...scores);
   const startIndex =
-    matchedFieldCount > 0
-      ? matchCounts.indexOf(matchedFieldCount)
+    headerScore > 0
+      ? scores.indexOf(headerScore)
       : Math.max(0, findFirstWideRowIndex(rows));
   const firstRow = rows[startIndex];
   return {
     delimiter,
     startIndex,
     hasHeader:
-      matchedFieldCount > 0 ||
-      (firstRow !== undefined && hasOnlyText(firstRow)),
-    matchedFieldCount,
+      headerScore > 0 || (firstRow !== undefined && hasOnlyText(firstRow)),
+    headerScore,
     alignedCellCount: rows
       .filter(row => row.cells.length === firstRow?.cells.length)
       .flatMap(listFilledCells).length,
@@ -81,7 +81,7 @@ export function detectTableLayout(
   return (declaredDelimiter ? [declaredDelimiter] : DELIMITERS)
     .map(delimiter => rateLayout(opening, delimiter))
     .reduce((best, layout) =>
-      (layout.matchedFieldCount - best.matchedFieldCount ||
+      (layout.headerScore - best.headerScore ||
         layout.alignedCellCount - best.alignedCellCount) > 0
         ? layout
         : best

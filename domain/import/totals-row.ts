@@ -1,5 +1,5 @@
 import { sumBy } from '../collections';
-import { getCellKind, isMissingValue } from './cell-kind';
+import { getCellKind } from './cell-kind';
 import type { ColumnFields, ImportField } from './fields';
 import { parseIntegerCell } from './number-text';
 import type { Spreadsheet, SpreadsheetRow } from './spreadsheet';
@@ -14,6 +14,10 @@ function getCell(
   field: ImportField
 ): string {
   return row.cells[columnFields.indexOf(field)] ?? '';
+}
+
+function hasWords(cell: string): boolean {
+  return /[^\d\s-]/.test(cell);
 }
 
 /** An unlabelled last row whose quantity is the sum of the rows above. */
@@ -35,18 +39,17 @@ export function isTotalsRow(
   columnFields: ColumnFields
 ): boolean {
   const variety = getCell(row, columnFields, 'variety');
-  // Beside a label in another column, the variety column can hold a row count.
-  const hasName = /[^\d\s-]/.test(variety);
-  const hasLabel = (hasName ? [variety] : row.cells).some(cell =>
-    TOTALS_LABEL.test(cell)
-  );
-  if (!hasLabel) {
-    return variety === '' && isSumOfOtherRows(row, spreadsheet, columnFields);
+  if (hasWords(variety)) {
+    // The batch CSV gives every row a status, so a batch called "Total" survives it.
+    return (
+      TOTALS_LABEL.test(variety) &&
+      !hasWords(getCell(row, columnFields, 'status'))
+    );
   }
-  // A sow date or a status marks a batch, whatever it is called.
-  const status = getCell(row, columnFields, 'status');
-  return (
-    getCellKind(getCell(row, columnFields, 'sowDate')) !== 'date' &&
-    (isMissingValue(status) || TOTALS_LABEL.test(status))
-  );
+  // Beside a label in another column, the variety column can hold a row count.
+  const hasLabel = row.cells.some(cell => TOTALS_LABEL.test(cell));
+  if (hasLabel) {
+    return getCellKind(getCell(row, columnFields, 'sowDate')) !== 'date';
+  }
+  return variety === '' && isSumOfOtherRows(row, spreadsheet, columnFields);
 }

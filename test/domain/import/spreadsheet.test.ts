@@ -48,6 +48,10 @@ describe('parseSpreadsheet', () => {
       'unknown headings below a title',
       'Aussaat\nSorte;Anzahl\nKale, red;12\nLeek;40',
     ],
+    [
+      'a title that contains headings',
+      'Name:;Jo;Year:;2026\nVariety;Seeds\nKale, red;12\nLeek;40',
+    ],
     ['no header', 'Kale, red;12\nLeek;40'],
   ])('reads a file with %s', (_description, text) => {
     expect(listCells(text)).toEqual([
@@ -66,6 +70,12 @@ describe('parseSpreadsheet', () => {
     expect(listCells('Variety,Location\nKale,4" pot\nLeek,6" pot')).toEqual([
       ['Kale', '4" pot'],
       ['Leek', '6" pot'],
+    ]);
+  });
+
+  it('keeps a quoted word at the start of an unquoted cell', () => {
+    expect(listCells('Variety\tSeeds\n"Sungold" tomato\t3')).toEqual([
+      ['"Sungold" tomato', '3'],
     ]);
   });
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { importSpreadsheet } from '@/dev/inspect-file/spreadsheet';
 import { loadBatchSummaries } from '@/services/batch-summaries';
