@@ -2,7 +2,6 @@ import { chromium } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-
 import { findChromiumPath } from '../chromium';
 
 const NAVY = '#182D49';
