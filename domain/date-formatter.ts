@@ -69,9 +69,9 @@ export class DateFormatter {
     });
   }
 
-  /** "Mar", or "M" when narrow. */
-  formatMonth(date: CalendarDate, width: 'short' | 'narrow'): string {
-    return this.format(parseCalendarDate(date), { month: width });
+  /** "Mar". */
+  formatMonth(date: CalendarDate): string {
+    return this.format(parseCalendarDate(date), { month: 'short' });
   }
 
   /** "Mon", or "M" when narrow. */

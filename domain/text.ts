@@ -1,3 +1,5 @@
+import { groupBy } from './collections';
+
 /** Letters that Unicode normalisation does not decompose. */
 const LETTER_FOLDS: Record<string, string> = {
   ø: 'o',
@@ -25,6 +27,17 @@ export function foldText(text: string): string {
     .replace(FOLDED_LETTERS, letter => LETTER_FOLDS[letter] ?? letter)
     .replace(/\s+/g, ' ')
     .trim();
+}
+
+/** Groups `items` by `foldText` of their text, folding each distinct text once. */
+export function groupByFoldedText<Item>(
+  items: readonly Item[],
+  getText: (item: Item) => string
+): Map<string, Item[]> {
+  const foldedTexts = new Map(
+    [...new Set(items.map(getText))].map(text => [text, foldText(text)])
+  );
+  return groupBy(items, item => foldedTexts.get(getText(item)) ?? '');
 }
 
 /** Groups thousands as English text does: 10,000. */

@@ -1,8 +1,10 @@
-import { indexById, listIds } from '@/domain/collections';
+import { indexById } from '@/domain/collections';
 import { SerialQueue } from '@/domain/serial-queue';
+import { attachBatches } from '@/domain/task-list';
 import { joinDetails } from '@/domain/text';
 import type { NotificationPermission, Reminder } from '@/types/notifications';
 
+import { findVisibleTasks } from './open-season-reads';
 import { listOpenSeasons } from './record-lookup';
 import type { ServiceContext } from './service-context';
 
@@ -40,6 +42,14 @@ export class ReminderService {
       await notifications.requestPermission();
     }
     return this.reconcileReminders();
+  }
+
+  /** Opens the phone's settings when the prompt can no longer be shown. */
+  async enableReminders(): Promise<void> {
+    const { platform } = this.context;
+    if ((await platform.notifications.getPermission()) === 'denied')
+      await platform.openSystemSettings();
+    else await this.requestPermission();
   }
 
   /**
@@ -107,28 +117,24 @@ export class ReminderService {
 
   private async loadExpectedReminders(): Promise<Reminder[]> {
     const { repository, platform } = this.context;
-    const tasks = await repository.findTasks({
-      seasonIds: listIds(listOpenSeasons(await repository.findSeasons())),
+    const seasons = listOpenSeasons(await repository.findSeasons());
+    const tasks = await findVisibleTasks(repository, seasons, {
       isOpen: true,
       hasReminder: true,
-      excludeArchivedBatches: true,
       dueFrom: new Date(
         platform.clock.getCurrentTime().getTime() + 1
       ).toISOString(),
       limit: MAX_PENDING_REMINDERS,
     });
-    const batchesById = indexById(
-      await repository.findBatches({
-        ids: tasks.flatMap(task => task.batchId ?? []),
-      })
-    );
-    return tasks.map(({ id, dueAt, title, batchId }) => {
-      const batch = batchId === null ? undefined : batchesById.get(batchId);
-      const body = batch
-        ? joinDetails(batch.variety, batch.location)
-        : 'Due now';
-      return { taskId: id, dueAt, title, body };
+    const batches = await repository.findBatches({
+      ids: tasks.flatMap(task => task.batchId ?? []),
     });
+    return attachBatches(tasks, batches).map(({ task, batch }) => ({
+      taskId: task.id,
+      dueAt: task.dueAt,
+      title: task.title,
+      body: batch ? joinDetails(batch.variety, batch.location) : 'Due now',
+    }));
   }
 
   private storeNotificationIds(

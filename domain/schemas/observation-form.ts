@@ -9,6 +9,7 @@ import {
   createOptionalNumberText,
   createTrimmedText,
   parseDecimalText,
+  toFieldText,
 } from './typed-text';
 
 /** `photoPath` is the stored photo, or a newly picked one in `imports`. */
@@ -60,4 +61,16 @@ export function createObservationFormSchema(
     notes: createTrimmedText(fields.notesSchema),
     photoPath: z.string().nullable(),
   });
+}
+
+export function toObservationFormValues(
+  input: ObservationInput
+): ObservationFormValues {
+  return {
+    observedAt: input.observedAt,
+    sproutedCount: toFieldText(input.sproutedCount),
+    heightMm: toFieldText(input.heightMm),
+    notes: input.notes,
+    photoPath: input.photoPath,
+  };
 }
