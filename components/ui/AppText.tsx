@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import { useColors } from '@/contexts/ThemeContext';
+import type { ColorName } from '@/theme/colors';
+import {
+  MAX_FONT_SCALE,
+  TEXT_STYLES,
+  type TextVariant,
+} from '@/theme/typography';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+  /** Limits font scaling, for text in a control of fixed size. */
+  isCompact?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  isCentered = false,
+  isCompact = false,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const colors = useColors();
+  return (
+    <Text
+      maxFontSizeMultiplier={
+        isCompact ? MAX_FONT_SCALE.compact : MAX_FONT_SCALE.text
+      }
+      {...textProps}
+      style={[
+        TEXT_STYLES[variant],
+        { color: colors[color], flexShrink: 1 },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+    />
+  );
+}

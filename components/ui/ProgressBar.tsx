@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createStyleHook } from '@/contexts/ThemeContext';
+import { RADIUS } from '@/theme/layout';
+
+interface ProgressBarProps {
+  label: string;
+  /** From 0 to 1. */
+  fraction: number;
+}
+
+export function ProgressBar({
+  label,
+  fraction,
+}: ProgressBarProps): ReactElement {
+  const styles = useStyles();
+  const percent = Math.round(fraction * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.fill, { width: `${percent}%` }]} />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  track: {
+    height: 8,
+    alignSelf: 'stretch',
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.surfaceMuted,
+  },
+  fill: {
+    height: '100%',
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.success,
+  },
+}));

@@ -1,0 +1,92 @@
+import { ChoiceDialog } from '@/components/modals/ChoiceDialog';
+import { useOverlay } from '@/contexts/OverlayContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { useToast } from '@/contexts/ToastContext';
+import { formatCount } from '@/domain/text';
+import type { Batch } from '@/types/records';
+
+import { useAction } from './useAction';
+import { useConfirmation } from './useConfirmation';
+
+interface BatchActions {
+  toggleArchived: (batch: Batch) => Promise<void>;
+  markDone: (batch: Batch, openTaskCount: number) => Promise<void>;
+  /** Asks first. Resolves with whether the batch was deleted. */
+  deleteBatch: (batch: Batch) => Promise<boolean>;
+}
+
+export function useBatchActions(): BatchActions {
+  const { batches } = useServices();
+  const showOverlay = useOverlay();
+  const requestConfirmation = useConfirmation();
+  const runAction = useAction();
+  const { showToast } = useToast();
+
+  function askToDeleteOpenTasks(
+    batch: Batch,
+    openTaskCount: number
+  ): Promise<boolean | null> {
+    const taskText = formatCount(openTaskCount, 'open task');
+    return showOverlay<boolean>(close => (
+      <ChoiceDialog
+        icon="checkmark-done"
+        tone="success"
+        title={`Mark ${batch.variety} done?`}
+        message={`It still has ${taskText}.`}
+        choices={[
+          {
+            value: true,
+            label: 'Mark done and remove tasks',
+            variant: 'primary',
+          },
+          {
+            value: false,
+            label: 'Mark done and keep tasks',
+            variant: 'secondary',
+          },
+        ]}
+        onClose={close}
+      />
+    ));
+  }
+
+  return {
+    async toggleArchived({ id, variety, archived }) {
+      await batches.setArchived(id, !archived);
+      showToast({
+        message: `${variety} ${archived ? 'unarchived' : 'archived'}`,
+        actions: [
+          {
+            label: 'Undo',
+            onPress: () => runAction(() => batches.setArchived(id, archived)),
+          },
+        ],
+      });
+    },
+
+    async markDone(batch, openTaskCount) {
+      const deleteOpenTasks =
+        openTaskCount > 0 && (await askToDeleteOpenTasks(batch, openTaskCount));
+      if (deleteOpenTasks === null) return;
+      await batches.markDone(batch.id, { deleteOpenTasks });
+      showToast({ message: `${batch.variety} marked done` });
+    },
+
+    async deleteBatch(batch) {
+      const { observationCount, photoCount, taskCount } =
+        await batches.countChildRecords(batch.id);
+      const children = `${formatCount(observationCount, 'observation')}, ${formatCount(photoCount, 'photo')} and ${formatCount(taskCount, 'task')}`;
+      const isConfirmed = await requestConfirmation({
+        icon: 'trash-outline',
+        title: `Delete ${batch.variety}?`,
+        message: `This also deletes its ${children}. It can’t be undone.`,
+        confirmLabel: 'Delete batch',
+        isDestructive: true,
+      });
+      if (!isConfirmed) return false;
+      await batches.deleteBatch(batch.id);
+      showToast({ message: `${batch.variety} deleted` });
+      return true;
+    },
+  };
+}

@@ -1,0 +1,4 @@
+declare module '*.md' {
+  const markdown: string;
+  export default markdown;
+}
