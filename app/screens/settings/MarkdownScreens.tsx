@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { MarkdownPage } from '@/components/settings/MarkdownPage';
+import { Screen } from '@/components/ui/Screen';
+
+// babel-plugin-inline-import resolves relative paths only.
+import helpMarkdown from '../../../assets/pages/help.md';
+import legalMarkdown from '../../../assets/pages/legal.md';
+
+export function HelpScreen(): ReactElement {
+  return (
+    <Screen title="Help">
+      <MarkdownPage markdown={helpMarkdown} />
+    </Screen>
+  );
+}
+
+export function LegalScreen(): ReactElement {
+  return (
+    <Screen title="Legal">
+      <MarkdownPage markdown={legalMarkdown} />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { Seed } from '@/components/illustrations/Seed';
+import { Sprout } from '@/components/illustrations/Sprout';
+import { Photo } from '@/components/observations/Photo';
+import { useColors } from '@/contexts/ThemeContext';
+import type { BatchSummary } from '@/domain/batch-summary';
+import { RADIUS } from '@/theme/layout';
+
+const SIZE = 48;
+
+/** The latest photo, or a drawn sprout or seed. */
+export function BatchThumbnail({
+  summary,
+}: {
+  summary: BatchSummary;
+}): ReactElement {
+  const colors = useColors();
+  if (summary.latestPhotoPath)
+    return <Photo path={summary.latestPhotoPath} style={styles.square} />;
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.square,
+        {
+          backgroundColor: summary.hasSprouts
+            ? colors.successTint
+            : colors.primaryTint,
+        },
+      ]}
+    >
+      <Svg width={SIZE} height={SIZE}>
+        {summary.hasSprouts ? (
+          <Sprout x={23} y={37} scale={0.62} />
+        ) : (
+          <Seed x={24} y={24} scale={0.9} fill={colors.primary} />
+        )}
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  square: { width: SIZE, height: SIZE, borderRadius: RADIUS.input },
+});
