@@ -59,13 +59,13 @@ export class ImportRecordBuilder {
       Date.parse(this.now) - (this.lastRowNumber - rowNumber)
     ).toISOString();
     const batch: Batch = {
-      ...input,
       id: this.createId(),
       seasonId,
       status: isDone ? 'done' : 'planned',
       archived,
       createdAt,
       updatedAt: createdAt,
+      ...input,
     };
     const hasSprouts = count !== null && count.sproutedCount > 0;
     batch.status = deriveBatchStatus(batch, hasSprouts, this.today);
