@@ -6,6 +6,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { BackupScreen } from '../screens/backup/BackupScreen';
+import { RestoreScreen } from '../screens/backup/RestoreScreen';
 import { BatchDetailScreen } from '../screens/batches/BatchDetailScreen';
 import { BatchEditorScreen } from '../screens/batches/BatchEditorScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
@@ -47,6 +49,8 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="SeasonDetail" component={SeasonDetailScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="StarterOffsets" component={StarterOffsetsScreen} />
+      <Stack.Screen name="Backup" component={BackupScreen} />
+      <Stack.Screen name="Restore" component={RestoreScreen} />
       <Stack.Screen name="Import" component={ImportScreen} />
       <Stack.Screen name="Help" component={HelpScreen} />
       <Stack.Screen name="Legal" component={LegalScreen} />

@@ -30,6 +30,8 @@ export type StackParamList = {
   Settings: undefined;
   StarterOffsets: undefined;
   StarterOffsetEditor: { starterOffset: StarterOffset } | undefined;
+  Backup: undefined;
+  Restore: undefined;
   Import: undefined;
   Help: undefined;
   Legal: undefined;

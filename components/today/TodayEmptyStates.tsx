@@ -24,6 +24,13 @@ export function NoBatchesState({
         icon="add"
         onPress={() => navigation.navigate('BatchEditor')}
       />
+      {!overview.hasAnyBatch && (
+        <Button
+          label="Restore a backup"
+          variant="text"
+          onPress={() => navigation.navigate('Restore')}
+        />
+      )}
     </EmptyState>
   );
 }

@@ -37,7 +37,7 @@ export class RestoreService {
     private readonly reminders: ReminderService
   ) {}
 
-  /** `null` when the user cancels. Pass the result to `discardDocument` afterwards. */
+  /** `null` when the user cancels. */
   pickDocument(): Promise<PickedDocument | null> {
     return this.context.platform.documentPicker.pickDocument();
   }
@@ -47,19 +47,27 @@ export class RestoreService {
     return deleteUnusedFiles(this.context.platform.files, [document.path]);
   }
 
-  /** Checks every record and photo, and changes nothing. */
+  /**
+   * Checks every record and photo, and changes no data. Only the document of a
+   * valid backup is kept, until the caller discards it.
+   */
   async validateBackup(
     document: PickedDocument,
     options: OperationOptions = {}
   ): Promise<ValidBackup | InvalidBackup> {
     const errors = new ValidationErrors();
-    const content = await this.readDocument(document, reader =>
-      validateArchive(reader, {
-        errors,
-        formatter: this.context.formatter,
-        monitor: new OperationMonitor(options),
-      })
-    );
+    let content: ArchiveContent | null = null;
+    try {
+      content = await this.readDocument(document, reader =>
+        validateArchive(reader, {
+          errors,
+          formatter: this.context.formatter,
+          monitor: new OperationMonitor(options),
+        })
+      );
+    } finally {
+      if (!content) await this.discardDocument(document);
+    }
     if (!content) return { status: 'invalid', document, errors };
     const counts = countRecords(content.data);
     return { status: 'valid', document, counts, ...content };

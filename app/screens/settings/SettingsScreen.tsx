@@ -63,6 +63,14 @@ export function SettingsScreen({
             <RowGroup>
               <ListRow
                 leading={
+                  <IconDisc icon="archive-outline" tone="success" size={36} />
+                }
+                title="Backup & Export"
+                detail="Back up, restore and use spreadsheets"
+                onPress={() => navigation.navigate('Backup')}
+              />
+              <ListRow
+                leading={
                   <IconDisc icon="timer-outline" tone="germination" size={36} />
                 }
                 title="Starter offsets"

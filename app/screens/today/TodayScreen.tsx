@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { BackupPrompt } from '@/components/backup/BackupPrompt';
 import { TaskRow } from '@/components/tasks/TaskRow';
 import {
   TransplantBatchRow,
@@ -76,6 +77,7 @@ function TodayContent({ overview }: { overview: TodayOverview }): ReactElement {
   if (sections.every(section => section.items.length === 0)) {
     return (
       <ScrollBody>
+        <BackupPrompt />
         {hasCurrentBatch ? (
           <QuietDayState overview={overview} />
         ) : (
@@ -133,6 +135,7 @@ function TodayContent({ overview }: { overview: TodayOverview }): ReactElement {
       }
       ListFooterComponent={
         <Column gap="md" style={styles.footer}>
+          <BackupPrompt />
           {hasTrays && windowBatches.length === 0 && (
             <Button variant="secondary" {...trayAction} />
           )}

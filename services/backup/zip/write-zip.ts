@@ -50,12 +50,10 @@ function createZipStream(
     zip.file(name, content, { date, createFolders: false });
   }
   const stream = zip.generateInternalStream({ type: 'uint8array' });
-  // `zip` would otherwise retain every entry's bytes through its promise.
-  for (const { name } of sources) zip.remove(name);
   return { stream, resolvers };
 }
 
-/** Writes uncompressed entries, with at most three of them in memory at a time. */
+/** Writes uncompressed entries, with only a few of them in memory at a time. */
 export async function writeZip(
   writer: AppendWriter,
   sources: readonly ZipSource[],
@@ -66,29 +64,36 @@ export async function writeZip(
   const runner = new StreamRunner(stream, monitor);
   const chunks: Uint8Array[] = [];
   stream.on('data', chunk => chunks.push(chunk));
+  const takeOutput = (): Uint8Array => concatenateChunks(chunks.splice(0));
 
   const totalSize = calculateZipSize(sources);
   let writtenSize = 0;
-  async function appendChunks(): Promise<void> {
-    if (chunks.length === 0) return;
-    const bytes = concatenateChunks(chunks.splice(0));
+  async function appendOutput(bytes: Uint8Array): Promise<void> {
+    if (bytes.length === 0) return;
     await writer.append(bytes);
     writtenSize += bytes.length;
     monitor.reportProgress(writtenSize, totalSize);
   }
 
+  // A long-lived promise keeps its value in memory until a full garbage
+  // collection, so all of them get a view of this one buffer.
+  const sharedBuffer = new Uint8Array(
+    sources.reduce((maximum, { size }) => Math.max(maximum, size), 0)
+  );
   let content = await sources[0]?.readBytes();
   for (let nextIndex = 1; content; nextIndex += 1) {
-    // Removed from the list, because a resolver retains its promise.
-    resolvers.shift()?.(content);
+    // Taken first, because the previous entry's chunks are views of the buffer.
+    const output = takeOutput();
+    sharedBuffer.set(content);
+    resolvers[nextIndex - 1]?.(sharedBuffer.subarray(0, content.length));
     // Reads the next entry and writes the previous one while jszip calculates
     // this one's CRC, after which it emits the whole entry.
     [content] = await Promise.all([
       sources[nextIndex]?.readBytes(),
-      appendChunks(),
+      appendOutput(output),
       runner.runUntil(() => chunks.length > 0),
     ]);
   }
   await runner.runUntil();
-  await appendChunks();
+  await appendOutput(takeOutput());
 }

@@ -171,3 +171,11 @@ it('keeps the staged photos when the launch cleanup starts midway', async () => 
 
   expect(await platform.files.listFiles('photos')).toHaveLength(30);
 });
+
+it('deletes the copy of an invalid file', async () => {
+  const { services, platform } = await createStoredServices();
+
+  await validateBytes(services, buildZip([]));
+
+  expect(await platform.files.listFiles('imports')).toEqual([]);
+});

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+
+import { describeCounts } from '@/components/backup/backup-text';
+import { useScreenReset } from '@/components/backup/useScreenReset';
+import { Illustration } from '@/components/illustrations/Illustration';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Footer } from '@/components/ui/Footer';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import type { RecordCounts } from '@/types/records';
+
+export function ResultStep({ counts }: { counts: RecordCounts }): ReactElement {
+  const navigation = useNavigation();
+  const resetScreens = useScreenReset();
+  useEffect(() => resetScreens({ keepCurrentScreen: true }), [resetScreens]);
+
+  return (
+    <>
+      <ScrollBody>
+        <EmptyState
+          illustration={<Illustration scene="tray" />}
+          title="Backup restored"
+          message={`This phone now has ${describeCounts(counts)}.`}
+        />
+      </ScrollBody>
+      <Footer>
+        <Button label="Go to Today" onPress={() => navigation.goBack()} />
+      </Footer>
+    </>
+  );
+}
