@@ -12,14 +12,14 @@ interface BackupFileHeadingProps {
   icon: IconName;
   tone: Tone;
   title: string;
-  fileName: string;
+  detail: string;
 }
 
 export function BackupFileHeading({
   icon,
   tone,
   title,
-  fileName,
+  detail,
 }: BackupFileHeadingProps): ReactElement {
   return (
     <Column gap="md" aria-live="polite" style={styles.heading}>
@@ -29,7 +29,7 @@ export function BackupFileHeading({
           {title}
         </AppText>
         <AppText variant="caption" color="textSecondary" isCentered>
-          {fileName}
+          {detail}
         </AppText>
       </Column>
     </Column>

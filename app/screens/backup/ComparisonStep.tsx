@@ -18,6 +18,7 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useFormatter } from '@/contexts/ServicesContext';
 import { useToast } from '@/contexts/ToastContext';
 import { toLocalDate } from '@/domain/dates';
+import { joinDetails } from '@/domain/text';
 import { useAction } from '@/hooks/useAction';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { useQuery } from '@/hooks/useQuery';
@@ -70,8 +71,11 @@ export function ComparisonStep({
               <BackupFileHeading
                 icon="shield-checkmark-outline"
                 tone="success"
-                title={`Backup from ${exportDate}, ${formatter.formatTime(exportedAt)}`}
-                fileName={backup.document.name}
+                title={`Backup from ${exportDate}`}
+                detail={joinDetails(
+                  formatter.formatTime(exportedAt),
+                  backup.document.name
+                )}
               />
               <CountComparison {...comparison} />
               {hasFewerRecords(comparison) && (

@@ -21,7 +21,7 @@ export function InvalidStep({
         icon="alert-circle-outline"
         tone="danger"
         title="This file can’t be restored"
-        fileName={document.name}
+        detail={document.name}
       />
       <Banner
         icon="shield-checkmark"
