@@ -12,6 +12,8 @@ import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 
+import { useToast } from './ToastContext';
+
 /** Resolves with the value passed to `close`, or `null` when dismissed or replaced. */
 type ShowOverlay = <Result>(
   renderOverlay: (close: (result: Result | null) => void) => ReactElement
@@ -36,12 +38,14 @@ export function OverlayProvider({
   children: ReactNode;
 }): ReactElement {
   const [overlay, setOverlay] = useState<Overlay | null>(null);
+  const { dismissToast } = useToast();
   const lastOverlay = useRef<Overlay | null>(null);
 
   const showOverlay = useCallback<ShowOverlay>(
     renderOverlay =>
       new Promise(resolve => {
         Keyboard.dismiss();
+        dismissToast();
         lastOverlay.current?.dismiss();
         const key = (lastOverlay.current?.key ?? 0) + 1;
         const close: Parameters<typeof renderOverlay>[0] = result => {
@@ -55,7 +59,7 @@ export function OverlayProvider({
         };
         setOverlay(lastOverlay.current);
       }),
-    []
+    [dismissToast]
   );
 
   useEffect(() => {

@@ -34,7 +34,7 @@ function describeStatusHint(
   }
   if (dayNumber < 0)
     return `Sow on ${formatter.formatShortDate(batch.sowDate)}`;
-  if (summary.hasNoSproutsPastWindow) return 'Check the tray or sow again';
+  if (summary.hasNoSproutsPastWindow) return 'Wait or sow again';
   return window && dayNumber < batch.germStartDays
     ? `Look for sprouts from ${formatter.formatShortDate(window.startDate)}`
     : 'Look for sprouts';

@@ -12,6 +12,8 @@ import {
 } from './dates';
 import { capitalizeText, formatDayDistance } from './text';
 
+const SHORT_DATE = { day: 'numeric', month: 'short' } as const;
+
 /** Formats for the phone's locale. A date shows its year only outside the current year. */
 export class DateFormatter {
   constructor(
@@ -21,7 +23,7 @@ export class DateFormatter {
 
   /** "1 Mar". */
   formatShortDate(date: CalendarDate): string {
-    return this.formatWithYear(date, { day: 'numeric', month: 'short' });
+    return this.formatWithYear(date, SHORT_DATE);
   }
 
   /** "1 March". */
@@ -58,7 +60,11 @@ export class DateFormatter {
       const parts = endText.split(new RegExp(`\\b${endDay}\\b`));
       if (parts.length === 2) return parts.join(`${startDay}–${endDay}`);
     }
-    return `${this.formatShortDate(startDate)} – ${endText}`;
+    const startText =
+      getYear(startDate) === getYear(endDate)
+        ? this.format(parseCalendarDate(startDate), SHORT_DATE)
+        : this.formatShortDate(startDate);
+    return `${startText} – ${endText}`;
   }
 
   /** "March 2027". */

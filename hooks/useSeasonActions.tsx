@@ -27,7 +27,7 @@ export function useSeasonActions(): SeasonActions {
     const name = await showOverlay<string>(close => (
       <SeasonNameDialog
         title="New season"
-        message="New batches go into this season. The current one stays open until you archive it."
+        message="New batches go into this season. The current one stays open."
         saveLabel="Start season"
         initialName={initialName}
         onSave={newName => seasons.createSeason(newName)}
@@ -68,7 +68,7 @@ export function useSeasonActions(): SeasonActions {
             ? [
                 {
                   value: 'keepOpen',
-                  label: 'Start a new season, keep this one open',
+                  label: 'Keep open, start a new one',
                   variant: 'secondary',
                 } as const,
               ]

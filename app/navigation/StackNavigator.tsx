@@ -39,7 +39,7 @@ export function StackNavigator(): ReactElement {
 
   // `getId` makes a notification for another record open a new screen instead of reusing the current one.
   return (
-    <Stack.Navigator screenOptions={createOptions('default')}>
+    <Stack.Navigator screenOptions={createOptions('slide_from_right')}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen
         name="BatchDetail"

@@ -36,7 +36,7 @@ export function BatchThumbnail({
         {summary.hasSprouts ? (
           <Sprout x={23} y={37} scale={0.62} />
         ) : (
-          <Seed x={24} y={24} scale={0.9} fill={colors.primary} />
+          <Seed x={24} y={24} scale={1} />
         )}
       </Svg>
     </View>

@@ -61,7 +61,7 @@ function EntryContent({
     const isSown = dayNumber !== null && dayNumber >= 0;
     return (
       <ListRow
-        leading={<IconDisc icon="water" size={28} />}
+        leading={<IconDisc icon="arrow-down" size={28} />}
         title={`${formatCount(batch.seedQuantity, 'seed')} ${isSown ? 'sown' : 'planned'}`}
       />
     );

@@ -42,7 +42,7 @@ export function NextStepCard({
         <AppText variant="bodyStrong">{nextStep}</AppText>
       </Column>
       {!summary.isReadOnly && (
-        <Icon name="pencil-outline" size={18} color="textSecondary" />
+        <Icon name="create-outline" size={18} color="textSecondary" />
       )}
     </Card>
   );

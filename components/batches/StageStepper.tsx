@@ -44,7 +44,7 @@ export function StageStepper({
   const stages: Stage[] = [
     {
       label: 'Sown',
-      icon: 'water',
+      icon: 'arrow-down',
       dateText: sowDate && formatter.formatShortDate(sowDate),
     },
     {

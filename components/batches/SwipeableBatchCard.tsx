@@ -92,11 +92,11 @@ export const SwipeableBatchCard = memo(function SwipeableBatchCard({
     >
       <BatchCard
         item={item}
-        onPress={() =>
-          isOpen
-            ? swipeable.current?.close()
-            : navigation.navigate('BatchDetail', { batchId: batch.id })
-        }
+        // A tap on an open row only closes it.
+        onPress={() => {
+          if (!isOpen)
+            navigation.navigate('BatchDetail', { batchId: batch.id });
+        }}
       />
     </ReanimatedSwipeable>
   );

@@ -10,7 +10,7 @@ export type MarkKind = 'task' | 'repeat' | 'window' | 'transplant' | 'today';
 export const MARK_LABELS: Record<MarkKind, string> = {
   task: 'Task',
   repeat: 'Repeat',
-  window: 'Germination window',
+  window: 'Sprout window',
   transplant: 'Transplant',
   today: 'Today',
 };

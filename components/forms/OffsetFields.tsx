@@ -25,7 +25,7 @@ export function OffsetFields(): ReactElement {
         name="transplantDays"
         label="Transplant after"
         unit="days"
-        hint="Days count from sowing. Leave blank what you don’t need."
+        hint="Days count from sowing. All three are optional."
         keyboardType="number-pad"
       />
     </>

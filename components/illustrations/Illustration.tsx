@@ -13,7 +13,7 @@ function TrayScene(): ReactElement {
       <Circle cx={146} cy={36} r={18} fill={colors.germination} />
       <Sprout x={90} y={114} scale={1.5} />
       <Sprout x={44} y={114} scale={0.75} />
-      <Seed x={136} y={105} scale={0.9} fill={colors.germination} />
+      <Seed x={136} y={105} scale={0.9} />
       {[22, 68, 114].map(x => (
         <Path
           key={x}
@@ -78,7 +78,7 @@ function SearchScene(): ReactElement {
         stroke={colors.trayRim}
         strokeWidth={10}
       />
-      <Seed x={82} y={82} scale={1.8} fill={colors.germination} />
+      <Seed x={82} y={82} scale={1.8} />
     </>
   );
 }

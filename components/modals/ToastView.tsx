@@ -83,6 +83,7 @@ const useStyles = createStyleHook(colors => ({
     right: SPACING.lg,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'flex-end',
     paddingLeft: 14,
     paddingRight: SPACING.sm,

@@ -19,7 +19,7 @@ export function LowerCountNote({
     return null;
   return (
     <AppText aria-live="polite" variant="caption" color="germinationText">
-      {`Fewer than the ${previousCount} you counted before, so the rate will drop.`}
+      {`You counted ${previousCount} before, so the rate will drop.`}
     </AppText>
   );
 }

@@ -103,7 +103,7 @@ export function PhotoGallery({
               numberOfLines={3}
             >
               {joinDetails(
-                `${index + 1} of ${photos.length}`,
+                `Photo ${index + 1} of ${photos.length}`,
                 formatter.formatShortDate(toLocalDate(currentPhoto.observedAt)),
                 describeObservation(currentPhoto)
               )}

@@ -110,7 +110,7 @@ function TimelineRow({ entry }: { entry: TimelineEntry }): ReactElement {
       const { variety, seedQuantity, sowDate, location } = entry.batch;
       const seedsText = `${formatCount(seedQuantity, 'seed')} ${sowDate && sowDate <= today ? 'sown' : 'planned'}`;
       return renderRow(
-        <IconDisc icon="water" size={28} />,
+        <IconDisc icon="arrow-down" size={28} />,
         variety,
         joinDetails(seedsText, location)
       );

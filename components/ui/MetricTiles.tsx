@@ -1,14 +1,20 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Tone } from '@/theme/colors';
 import { SPACING } from '@/theme/layout';
+import { MAX_FONT_SCALE } from '@/theme/typography';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Row } from './Stack';
+
+/** Below this width, in unscaled points, equal tiles cannot hold a long label. */
+const MIN_EQUAL_WIDTH = 360;
+/** A longer value takes the icon's room. */
+const MAX_LENGTH_WITH_ICON = 4;
 
 export interface Metric {
   label: string;
@@ -22,6 +28,9 @@ export function MetricTiles({
 }: {
   metrics: readonly Metric[];
 }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const hasEqualTiles =
+    width / Math.min(fontScale, MAX_FONT_SCALE.compact) >= MIN_EQUAL_WIDTH;
   return (
     <Row canWrap style={styles.tiles}>
       {metrics.map(({ label, value, icon, tone }) => (
@@ -29,13 +38,15 @@ export function MetricTiles({
           key={label}
           accessible
           aria-label={`${label}: ${value}`}
-          style={styles.tile}
+          style={[styles.tile, hasEqualTiles && styles.equalTile]}
         >
           <Row gap="xs" isSpread>
             <AppText variant="value" isCompact>
               {value}
             </AppText>
-            <IconDisc icon={icon} tone={tone} size={30} />
+            {value.length <= MAX_LENGTH_WITH_ICON && (
+              <IconDisc icon={icon} tone={tone} size={28} />
+            )}
           </Row>
           <AppText variant="overline" color="textSecondary" isCompact>
             {label}
@@ -48,5 +59,6 @@ export function MetricTiles({
 
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
-  tile: { flexGrow: 1, padding: 10, paddingLeft: SPACING.md, gap: SPACING.xs },
+  tile: { flexGrow: 1, padding: 10, gap: SPACING.xs },
+  equalTile: { flexBasis: 0 },
 });

@@ -82,7 +82,7 @@ function SeasonViews({ report }: { report: SeasonReport }): ReactElement {
           {
             label: 'Seeds',
             value: formatInteger(report.seedsSown),
-            icon: 'water',
+            icon: 'ellipse',
             tone: 'primary',
           },
           {

@@ -30,8 +30,8 @@ const APPEARANCE_OPTIONS = [
 ] as const;
 
 const PERMISSION_TEXTS: Record<NotificationPermission, string> = {
-  granted: 'Allowed. Change in your phone’s settings.',
-  denied: 'Off. Turn on in your phone’s settings.',
+  granted: 'Allowed in your phone’s settings',
+  denied: 'Off in your phone’s settings',
   undetermined: 'Not allowed yet. Tap to allow.',
 };
 

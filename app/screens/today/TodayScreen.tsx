@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { BackupPrompt } from '@/components/backup/BackupPrompt';
+import { ReminderBanner } from '@/components/tasks/ReminderBanner';
 import { TaskRow } from '@/components/tasks/TaskRow';
 import {
   TransplantBatchRow,
@@ -135,6 +136,7 @@ function TodayContent({ overview }: { overview: TodayOverview }): ReactElement {
       }
       ListFooterComponent={
         <Column gap="md" style={styles.footer}>
+          <ReminderBanner tasks={dueTasks.map(item => item.task)} />
           <BackupPrompt />
           {hasTrays && windowBatches.length === 0 && (
             <Button variant="secondary" {...trayAction} />
