@@ -16,9 +16,9 @@ interface PreviewHeaderProps {
   onChangeOptions: (options: ImportOptions) => void;
 }
 
-function describeEmptyPlan({ invalidRows, skippedRows }: ImportPlan): string {
-  return invalidRows.length === 0 && skippedRows.length > 0
-    ? 'Every batch in this file is already in Sowbook.'
+function describeEmptyPlan({ skippedRows }: ImportPlan): string {
+  return skippedRows.length > 0
+    ? 'There’s nothing new to import: the batches that could be read are already in Sowbook.'
     : 'No row can be imported. Go back to check the columns, or fix the file and choose it again.';
 }
 

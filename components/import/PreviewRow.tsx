@@ -17,15 +17,14 @@ function PlannedBatchRow({ row }: { row: PlannedRow }): ReactElement {
   const formatter = useFormatter();
   const { rowNumber, input, count, archived } = row.source;
   const { seedQuantity, sowDate } = input;
+  const sowingText = joinDetails(
+    formatCount(seedQuantity, 'seed'),
+    sowDate ? `Sown ${formatter.formatShortDate(sowDate)}` : 'Planned'
+  );
   return (
     <ListRow
       title={input.variety}
-      detail={joinDetails(
-        `Row ${rowNumber}`,
-        formatCount(seedQuantity, 'seed'),
-        sowDate ? `Sown ${formatter.formatShortDate(sowDate)}` : 'Planned',
-        input.location
-      )}
+      detail={`${sowingText}\n${joinDetails(`Row ${rowNumber}`, input.location)}`}
       accessory={
         <Row gap="xs" canWrap>
           {row.isDuplicate && <Pill label="Duplicate" tone="germination" />}

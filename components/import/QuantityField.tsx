@@ -21,7 +21,7 @@ export function QuantityField({
   return (
     <TextField
       label="Seeds in each batch"
-      hint="You can change it for each batch later."
+      hint="If a column does hold it, tap that column below instead."
       keyboardType="number-pad"
       value={text}
       errorMessage={text === '' ? undefined : error?.issues[0]?.message}

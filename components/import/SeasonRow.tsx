@@ -30,7 +30,7 @@ export function SeasonRow({
       )}
       leading={
         <IconDisc
-          icon={isNew ? 'add' : 'albums-outline'}
+          icon="albums-outline"
           tone={isActive ? 'success' : 'primary'}
           size={36}
         />

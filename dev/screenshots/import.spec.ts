@@ -1,7 +1,7 @@
 import path from 'node:path';
 
-import type { PreviewPage } from '../playwright/preview-page';
 import { test } from './fixtures';
+import type { PreviewPage } from '../playwright/preview-page';
 
 const FIXTURE_DIRECTORY = path.resolve(__dirname, '../../test/fixtures/csv');
 
@@ -12,10 +12,7 @@ async function openImport(app: PreviewPage): Promise<void> {
 }
 
 function chooseFixture(app: PreviewPage, name: string): Promise<void> {
-  return app.chooseFile(
-    'Choose a CSV file',
-    path.join(FIXTURE_DIRECTORY, name)
-  );
+  return app.chooseFile(/^Choose .* file$/, path.join(FIXTURE_DIRECTORY, name));
 }
 
 test('import', async ({ app, captureScreen }) => {
@@ -51,7 +48,7 @@ test('import questions', async ({ app, captureScreen }) => {
   await captureScreen('import-unreadable');
   await chooseFixture(app, 'unsettled-dates.csv');
   await captureScreen('import-date-question');
-  await app.pressButton('Change the file');
+  await app.pressButton(/Change the file$/);
   await chooseFixture(app, 'unknown-headings.csv');
   await app.fillField('Seeds in each batch', '0');
   await captureScreen('import-column-questions', 2);

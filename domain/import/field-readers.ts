@@ -31,7 +31,7 @@ import {
 const MAX_QUOTED_LENGTH = 30;
 
 /** Reads one field from a row. A field without a column reads as an empty cell. */
-export class FieldReader<Value> {
+class FieldReader<Value> {
   private readonly readCell: CellReader<Value>;
 
   constructor(

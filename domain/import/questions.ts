@@ -124,7 +124,7 @@ export function describeQuestion(
         formatter.formatLongDate(date)
       );
       return dateTexts.length > 1
-        ? `Is ${question.example} under “${label}” ${dateTexts.join(' or ')}?`
+        ? `Under “${label}”, does ${question.example} mean ${dateTexts.join(' or ')}?`
         : `The dates under “${label}” mix day first and month first. Which order is right?`;
     }
     case 'seedQuantity':

@@ -84,7 +84,9 @@ describe('columns and questions', () => {
   it('withholds the preview while the date order is unanswered', async () => {
     await chooseFile(readCsvFixture('unsettled-dates.csv'));
     expect(
-      screen.getByText('Is 04/05/2026 under “Sown” 4 May 2026 or 5 April 2026?')
+      screen.getByText(
+        'Under “Sown”, does 04/05/2026 mean 4 May 2026 or 5 April 2026?'
+      )
     ).toBeOnTheScreen();
     expect(
       screen.getByRole('button', { name: '1 question to answer' })

@@ -31,7 +31,9 @@ describe('inspect-file on a spreadsheet', () => {
 
   it('lists a question as an error and imports nothing', async () => {
     expect(await inspectFixture('unsettled-dates.csv')).toMatchObject({
-      errors: ['Is 04/05/2026 under “Sown” 4 May 2026 or 5 April 2026?'],
+      errors: [
+        'Under “Sown”, does 04/05/2026 mean 4 May 2026 or 5 April 2026?',
+      ],
       batches: [],
     });
   });

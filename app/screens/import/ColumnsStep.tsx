@@ -4,10 +4,10 @@ import { SaveFooter } from '@/components/forms/SaveFooter';
 import { ColumnList } from '@/components/import/ColumnList';
 import { QuestionCard } from '@/components/import/QuestionCard';
 import { StepHeading } from '@/components/import/StepHeading';
-import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
+import { Pill } from '@/components/ui/Pill';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useServices, useToday } from '@/contexts/ServicesContext';
 import { assignColumn, type ImportAnswers } from '@/domain/import/answers';
@@ -79,15 +79,9 @@ export function ColumnsStep({
             title={file.name}
             detail={formatCount(spreadsheet.rows.length, 'row')}
             leading={<IconDisc icon="document-text-outline" size={36} />}
-            control={
-              <Button
-                label="Change"
-                accessibilityLabel="Change the file"
-                variant="secondary"
-                isSmall
-                onPress={onCancel}
-              />
-            }
+            accessory={<Pill label="Change" tone="primary" />}
+            accessoryLabel="Change the file"
+            onPress={onCancel}
           />
         </RowGroup>
         {questions.map(question => (

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { SaveFooter } from '@/components/forms/SaveFooter';
 import { SpreadsheetExample } from '@/components/import/SpreadsheetExample';
 import { StepHeading } from '@/components/import/StepHeading';
+import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Footer } from '@/components/ui/Footer';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -26,13 +28,37 @@ const TIPS = [
   {
     icon: 'shield-checkmark-outline',
     title: 'Importing only adds',
-    detail: 'You see every batch first, and you can undo it.',
+    detail:
+      'You see every batch before it’s added, and you can undo the import.',
   },
 ] as const;
 
 export interface ImportFile {
   name: string;
   spreadsheet: Spreadsheet;
+}
+
+function Instructions(): ReactElement {
+  return (
+    <ScrollBody gap="lg">
+      <StepHeading
+        stepNumber={1}
+        title="Choose your spreadsheet"
+        detail="Bring in the sowings you’ve already written down."
+      />
+      <SpreadsheetExample />
+      <RowGroup>
+        {TIPS.map(({ icon, title, detail }) => (
+          <ListRow
+            key={title}
+            title={title}
+            detail={detail}
+            leading={<IconDisc icon={icon} size={36} />}
+          />
+        ))}
+      </RowGroup>
+    </ScrollBody>
+  );
 }
 
 export function FileStep({
@@ -55,25 +81,29 @@ export function FileStep({
 
   return (
     <>
-      <ScrollBody gap="lg">
-        <StepHeading
-          stepNumber={1}
-          title="Choose your spreadsheet"
-          detail="Bring in the sowings you’ve already written down."
+      {editor.errorMessage ? (
+        // Not in the footer, where a long message in large type would hide the button.
+        <ScrollBody>
+          <EmptyState
+            illustration={
+              <IconDisc icon="alert-circle-outline" tone="danger" size={72} />
+            }
+            title="This file can’t be imported"
+            message={editor.errorMessage}
+          />
+        </ScrollBody>
+      ) : (
+        <Instructions />
+      )}
+      <Footer>
+        <Button
+          label={
+            editor.errorMessage ? 'Choose another file' : 'Choose a CSV file'
+          }
+          isBusy={editor.isSaving}
+          onPress={pickFile}
         />
-        <SpreadsheetExample />
-        <RowGroup>
-          {TIPS.map(({ icon, title, detail }) => (
-            <ListRow
-              key={title}
-              title={title}
-              detail={detail}
-              leading={<IconDisc icon={icon} size={36} />}
-            />
-          ))}
-        </RowGroup>
-      </ScrollBody>
-      <SaveFooter label="Choose a CSV file" editor={editor} onSave={pickFile} />
+      </Footer>
     </>
   );
 }

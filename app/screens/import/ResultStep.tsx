@@ -18,6 +18,7 @@ import type {
   ImportReceipt,
   UndoResult,
 } from '@/services/import/import.service';
+import { SPACING } from '@/theme/layout';
 
 interface ResultStepProps {
   receipt: ImportReceipt;
@@ -79,19 +80,21 @@ export function ResultStep({
           />
         )}
         ListHeaderComponent={
-          <Column>
-            <EmptyState
-              illustration={<Illustration scene="tray" size={120} />}
-              title={`${formatBatchCount(records.batches.length)} imported`}
-              message={describeImport(receipt)}
-            />
-            {destinations.some(({ season }) => !season.isActive) && (
+          <EmptyState
+            illustration={<Illustration scene="tray" size={120} />}
+            title={`${formatBatchCount(records.batches.length)} imported`}
+            message={describeImport(receipt)}
+          />
+        }
+        ListFooterComponent={
+          destinations.some(({ season }) => !season.isActive) ? (
+            <Column style={styles.notice}>
               <Banner
                 icon="information-circle"
                 message="The Batches tab shows your active season. Open the others here, or later from the Seasons tab."
               />
-            )}
-          </Column>
+            </Column>
+          ) : null
         }
       />
       <Footer>
@@ -121,4 +124,7 @@ export function ResultStep({
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+  notice: { paddingTop: SPACING.md },
+});
