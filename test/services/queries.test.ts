@@ -1,0 +1,152 @@
+import { openSqlRepository } from '@/database/open-repository';
+import { SqlJsConnection } from '@/dev/adapters/sql-js-connection';
+import { generateSeasons } from '@/dev/sample-data/generated-seasons';
+
+import { buildBatchInput, buildTaskInput } from '../support/builders';
+import { createTestServices } from '../support/test-services';
+
+describe('Today', () => {
+  let services;
+  const addBatch = overrides =>
+    services.batches.createBatch(buildBatchInput(overrides));
+
+  beforeEach(async () => {
+    ({ services } = await createTestServices());
+  });
+
+  it('lists missed transplant targets and those within 7 days, soonest first', async () => {
+    for (const transplantDays of [16, 15, 2])
+      await addBatch({ transplantDays });
+
+    const { transplantBatches } = await services.today.getOverview();
+
+    expect(transplantBatches.map(({ batch }) => batch.transplantDays)).toEqual([
+      2, 15,
+    ]);
+  });
+
+  it('leaves out done batches', async () => {
+    await services.batches.markDone(
+      (await addBatch({ transplantDays: 8 })).id,
+      { deleteOpenTasks: false }
+    );
+
+    expect(await services.today.getOverview()).toMatchObject({
+      windowBatches: [],
+      transplantBatches: [],
+      hasTrays: false,
+    });
+  });
+
+  it('counts tasks due before local midnight', async () => {
+    for (const dueAt of [
+      '2027-03-01T09:00:00.000Z',
+      '2027-03-09T23:59:00.000Z',
+      '2027-03-10T00:00:00.000Z',
+    ]) {
+      await services.tasks.createTask(buildTaskInput({ dueAt }));
+    }
+
+    expect(await services.today.countDueTasks()).toBe(2);
+  });
+
+  it('names the next event on a quiet day', async () => {
+    await addBatch({ sowDate: '2027-03-08' });
+    await services.tasks.createTask(
+      buildTaskInput({ dueAt: '2027-03-20T09:00:00.000Z' })
+    );
+
+    expect((await services.today.getOverview()).upcomingEvent).toEqual({
+      description: 'Look for Tomato sprouts',
+      date: '2027-03-13',
+    });
+  });
+
+  it('lists as trays only the batches sown on or before today', async () => {
+    for (const sowDate of [null, '2027-03-09', '2027-03-10'])
+      await addBatch({ sowDate });
+
+    expect(await services.today.listTrayGroups()).toMatchObject([
+      { summaries: [{ batch: { sowDate: '2027-03-09' } }] },
+    ]);
+  });
+});
+
+describe('query counts on SQL', () => {
+  const DAILY_READS = [
+    ['Today', services => services.today.getOverview()],
+    ['Batches', services => services.batchQueries.getBatchList(false)],
+    [
+      'the calendar',
+      services => services.taskQueries.getCalendarMonth('2027-03-01'),
+    ],
+    ['open tasks', services => services.taskQueries.listOpenTasks()],
+    ['trays', services => services.today.listTrayGroups()],
+    [
+      'the season timeline',
+      (services, seasonId) => services.seasonQueries.getTimeline(seasonId),
+    ],
+  ];
+  const HISTORY_READS = [
+    ['Seasons', services => services.seasonQueries.listSeasonReports()],
+    [
+      'varieties',
+      (services, seasonId) =>
+        services.seasonQueries.listVarietyReports(seasonId),
+    ],
+    [
+      'Batches with archived ones',
+      services => services.batchQueries.getBatchList(true),
+    ],
+  ];
+
+  /** Returns the function that runs a read and gives the row count of each query. */
+  async function createRowCounter(options) {
+    const connection = await SqlJsConnection.open();
+    const repository = await openSqlRepository(connection);
+    const records = generateSeasons('2027-03-09', options);
+    await repository.replaceAllRecords(records);
+    const { services } = await createTestServices({ repository });
+    const selectRows = jest.spyOn(connection, 'selectRows');
+    return async runRead => {
+      selectRows.mockClear();
+      await runRead(services, records.seasons[0].id);
+      return Promise.all(
+        selectRows.mock.results.map(async result => (await result.value).length)
+      );
+    };
+  }
+
+  let countSmall, countLarge, countWithHistory;
+
+  beforeAll(async () => {
+    countSmall = await createRowCounter({ batchCount: 20 });
+    countLarge = await createRowCounter({ batchCount: 60 });
+    countWithHistory = await createRowCounter({
+      batchCount: 20,
+      archivedSeasonCount: 1,
+    });
+  });
+
+  it.each([...DAILY_READS, ...HISTORY_READS])(
+    'runs no query per row for %s',
+    async (_name, runRead) => {
+      expect(await countLarge(runRead)).toHaveLength(
+        (await countSmall(runRead)).length
+      );
+    }
+  );
+
+  it.each(DAILY_READS)(
+    'reads nothing of an archived season but its row for %s',
+    async (_name, runRead) => {
+      const sumRows = rowCounts =>
+        rowCounts.reduce((total, count) => total + count);
+
+      expect(
+        sumRows(await countWithHistory(runRead)) -
+          sumRows(await countSmall(runRead))
+      ).toBeLessThanOrEqual(1);
+    }
+  );
+});
