@@ -82,7 +82,7 @@ export const SwipeableBatchCard = memo(function SwipeableBatchCard({
   return (
     <ReanimatedSwipeable
       ref={swipeable}
-      testID={`swipe-${batch.id}`}
+
       enabled={!item.isReadOnly}
       overshootRight={false}
       renderRightActions={renderActions}
