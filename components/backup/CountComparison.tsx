@@ -21,6 +21,10 @@ interface CountComparisonProps {
   backupCounts: RecordCounts;
 }
 
+function describeLowerCount(count: number): string {
+  return count === 0 ? 'none' : `only ${formatInteger(count)}`;
+}
+
 export function hasFewerRecords({
   currentCounts,
   backupCounts,
@@ -35,7 +39,7 @@ export function CountComparison({
   return (
     <RowGroup>
       <Row aria-hidden style={[styles.row, styles.header]}>
-        {['This phone', 'Backup'].map(heading => (
+        {['Current', 'Backup'].map(heading => (
           <AppText
             key={heading}
             variant="overline"
@@ -70,7 +74,7 @@ export function CountComparison({
               isCompact
               style={styles.count}
             >
-              {isLower ? `↓ ${backupText}` : backupText}
+              {isLower ? describeLowerCount(backupCounts[key]) : backupText}
             </AppText>
           </Row>
         );

@@ -5,8 +5,8 @@ import path from 'node:path';
 
 import type { BackupData } from '@/domain/backup/format';
 
-import type { PreviewPage } from '../playwright/preview-page';
 import { test } from './fixtures';
+import type { PreviewPage } from '../playwright/preview-page';
 
 interface BackupFile {
   name: string;
@@ -108,6 +108,21 @@ test('restore', async ({ app, captureScreen, sampleDataSet }) => {
   await app.pressButton('Replace all data');
   await app.getText('Backup restored').waitFor();
   await captureScreen('restore-result');
+});
+
+test('restore failure', async ({ app, page, captureScreen }) => {
+  await app.openApp();
+  await app.pressButton('Restore a backup');
+  await app.chooseFile('Choose a backup file', SMALL_BACKUP_PATH);
+  await app.getText('Backup from 9 March').waitFor();
+  // Staging a photo needs a new id.
+  await page.evaluate(() => {
+    crypto.randomUUID = () => {
+      throw new Error('Simulated: randomUUID');
+    };
+  });
+  await app.pressButton('Replace all data');
+  await captureScreen('restore-failure');
 });
 
 test('restore progress', async ({ app, captureScreen }) => {

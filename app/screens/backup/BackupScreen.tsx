@@ -53,7 +53,7 @@ function SpreadsheetRows(): ReactElement {
         onPress={() =>
           showExportDialog({
             title: 'Export observations',
-            message: 'Counts, heights and notes, without the photos.',
+            message: 'Counts, heights and notes. No photos.',
             exportCsv: scope => observationCsv.exportObservationCsv(scope),
           })
         }

@@ -5,7 +5,6 @@ import {
   type DeleteAllChoice,
 } from '@/components/backup/DeleteAllDialog';
 import { useBackupExport } from '@/components/backup/useBackupExport';
-import { useScreenReset } from '@/components/backup/useScreenReset';
 import { RowGroup } from '@/components/ui/Card';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
@@ -13,6 +12,8 @@ import { useOverlay } from '@/contexts/OverlayContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useToast } from '@/contexts/ToastContext';
 import { useAction } from '@/hooks/useAction';
+
+import { useScreenReset } from './useScreenReset';
 
 export function DeleteAllRow(): ReactElement {
   const resetScreens = useScreenReset();
@@ -28,7 +29,7 @@ export function DeleteAllRow(): ReactElement {
     dismissToast();
     setIsDeleting(true);
     await reset.deleteAllData().finally(() => setIsDeleting(false));
-    resetScreens({ keepCurrentScreen: false });
+    resetScreens();
     showToast({ message: 'All data deleted.' });
   }
 

@@ -44,7 +44,7 @@ export function RestoreScreen(): ReactElement {
         <ProgressStep
           icon="shield-checkmark-outline"
           title="Checking the backup"
-          message={`Every record and photo in ${state.document.name} is checked before anything changes.`}
+          message="Nothing changes until you confirm."
           percent={percent}
           canCancel
           onCancel={flow.cancelOperation}
@@ -61,7 +61,7 @@ export function RestoreScreen(): ReactElement {
         <ProgressStep
           icon="refresh-outline"
           title="Restoring your records"
-          message="Keep Sowbook open. Your current data stays until the backup is fully in place."
+          message="Keep Sowbook open until it’s done."
           percent={percent}
           // After the photos comes the transaction, which cannot be cancelled.
           canCancel={state.backup.counts.photos > 0 && percent < 100}

@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 
 import { describeCounts } from '@/components/backup/backup-text';
-import { useScreenReset } from '@/components/backup/useScreenReset';
 import { Illustration } from '@/components/illustrations/Illustration';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -10,10 +9,13 @@ import { Footer } from '@/components/ui/Footer';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import type { RecordCounts } from '@/types/records';
 
+import { useScreenReset } from './useScreenReset';
+
 export function ResultStep({ counts }: { counts: RecordCounts }): ReactElement {
   const navigation = useNavigation();
   const resetScreens = useScreenReset();
-  useEffect(() => resetScreens({ keepCurrentScreen: true }), [resetScreens]);
+  const { key } = useRoute();
+  useEffect(() => resetScreens(key), [resetScreens, key]);
 
   return (
     <>

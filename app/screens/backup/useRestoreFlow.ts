@@ -15,7 +15,7 @@ import type { RecordCounts } from '@/types/records';
 
 type RestoreState =
   | { step: 'file' }
-  | { step: 'validating'; document: PickedDocument }
+  | { step: 'validating' }
   | { step: 'invalid'; backup: InvalidBackup }
   | { step: 'comparison' | 'restoring'; backup: ValidBackup }
   | { step: 'result'; counts: RecordCounts };
@@ -85,7 +85,7 @@ export function useRestoreFlow(): RestoreFlow {
       .pickDocument()
       .finally(() => setIsPicking(false));
     if (!document) return state;
-    setState({ step: 'validating', document });
+    setState({ step: 'validating' });
     const backup = await restore.validateBackup(document, options);
     return backup.status === 'valid'
       ? { step: 'comparison', backup }

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 
 import { loadRecordSet } from '@/services/backup/export-plan';
 
+import { buildZip } from './zip-builder';
 import { PHOTO_BYTES } from '../../fakes/fake-pickers';
 import {
   buildBatch,
@@ -13,7 +14,6 @@ import {
   buildTask,
   createTestId,
 } from '../../support/builders';
-import { buildZip } from './zip-builder';
 
 export function readFixture(path) {
   return Uint8Array.from(readFileSync(join(__dirname, '../../fixtures', path)));

@@ -1,3 +1,5 @@
+import { buildBackupData, validateBytes } from './backup-support';
+import { buildZip } from './zip-builder';
 import { PHOTO_BYTES } from '../../fakes/fake-pickers';
 import {
   buildObservation,
@@ -5,8 +7,6 @@ import {
   createTestId,
 } from '../../support/builders';
 import { createTestServices } from '../../support/test-services';
-import { buildBackupData, validateBytes } from './backup-support';
-import { buildZip } from './zip-builder';
 
 const UNKNOWN_ID = 'ffffffff-0000-4000-8000-000000000000';
 

@@ -1,6 +1,5 @@
 import * as fc from 'fast-check';
 
-import { createTestServices } from '../../support/test-services';
 import {
   buildRecords,
   loadContent,
@@ -9,6 +8,7 @@ import {
   storeRecords,
   validateBytes,
 } from './backup-support';
+import { createTestServices } from '../../support/test-services';
 
 const MUTATIONS = {
   flipBit: (bytes, index, value) =>
