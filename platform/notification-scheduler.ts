@@ -115,7 +115,6 @@ export function createNotificationScheduler(): NotificationScheduler {
       return scheduleReminder(reminder);
     },
     cancel: Notifications.cancelScheduledNotificationAsync,
-    cancelAll: Notifications.cancelAllScheduledNotificationsAsync,
     dismissAll: Notifications.dismissAllNotificationsAsync,
     subscribeToResponses,
   };

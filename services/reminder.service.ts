@@ -26,7 +26,8 @@ export class ReminderService {
   private readonly queue = new SerialQueue();
   private status: ReminderStatus | null = null;
   // The library's list can outlive Android's alarms, so the first
-  // reconciliation after launch schedules everything again.
+  // reconciliation after launch schedules everything again. It replaces rather
+  // than cancels, so that ending the app meanwhile loses no reminder.
   private isScheduledListReliable = false;
 
   constructor(private readonly context: ServiceContext) {}
@@ -78,10 +79,6 @@ export class ReminderService {
 
   private async applyExpectedReminders(): Promise<ReminderStatus> {
     const { notifications } = this.context.platform;
-    if (!this.isScheduledListReliable) {
-      await notifications.cancelAll();
-      this.isScheduledListReliable = true;
-    }
     const permission = await notifications.getPermission();
     const reminders =
       permission === 'granted' ? await this.loadExpectedReminders() : [];
@@ -92,10 +89,10 @@ export class ReminderService {
 
     for (const scheduled of await notifications.listScheduled()) {
       const expected = remindersByTaskId.get(scheduled.taskId);
-      if (expected && isSameReminder(expected, scheduled)) {
-        notificationIdsByTaskId.set(scheduled.taskId, scheduled.notificationId);
-      } else {
+      if (!expected || !isSameReminder(expected, scheduled)) {
         await notifications.cancel(scheduled.notificationId);
+      } else if (this.isScheduledListReliable) {
+        notificationIdsByTaskId.set(scheduled.taskId, scheduled.notificationId);
       }
     }
 
@@ -111,6 +108,7 @@ export class ReminderService {
         hasFailure = true;
       }
     }
+    this.isScheduledListReliable ||= !hasFailure;
     await this.storeNotificationIds(notificationIdsByTaskId);
     return hasFailure ? 'failed' : permission;
   }

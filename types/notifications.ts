@@ -26,11 +26,12 @@ export interface NotificationScheduler {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   listScheduled(): Promise<ScheduledReminder[]>;
-  /** Returns the notification id. `reminder.dueAt` must be in the future. */
+  /**
+   * Replaces the task's pending notification, if any, and returns the id.
+   * `reminder.dueAt` must be in the future.
+   */
   schedule(reminder: Reminder): Promise<string>;
   cancel(notificationId: string): Promise<void>;
-  /** Cancels pending notifications. Delivered ones stay on screen. */
-  cancelAll(): Promise<void>;
   /** Removes delivered notifications from the notification centre. */
   dismissAll(): Promise<void>;
   /**

@@ -36,11 +36,6 @@ export class MemoryNotificationScheduler implements NotificationScheduler {
     this.remindersById.delete(notificationId);
   }
 
-  async cancelAll(): Promise<void> {
-    for (const notificationId of [...this.remindersById.keys()])
-      await this.cancel(notificationId);
-  }
-
   async dismissAll(): Promise<void> {}
 
   subscribeToResponses(

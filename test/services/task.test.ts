@@ -144,6 +144,14 @@ describe('reminders', () => {
     expect(notifications.scheduledIds).toEqual([task.id, task.id]);
   });
 
+  it('cancels no valid reminder at launch', async () => {
+    await addTask();
+
+    await (await openServices(platform)).startup.finishLaunch();
+
+    expect(notifications.cancelledIds).toEqual([]);
+  });
+
   it('keeps the task and reports a scheduler error', async () => {
     notifications.scheduleError = new Error('Too many alarms');
 
