@@ -11,8 +11,8 @@ import { useConfirmation } from './useConfirmation';
 interface BatchActions {
   toggleArchived: (batch: Batch) => Promise<void>;
   markDone: (batch: Batch, openTaskCount: number) => Promise<void>;
-  /** Asks first. Resolves with whether the batch was deleted. */
-  deleteBatch: (batch: Batch) => Promise<boolean>;
+  /** Asks first. `onConfirm` runs before the deletion, so that a screen can leave while it still has its batch. */
+  deleteBatch: (batch: Batch, onConfirm?: () => void) => Promise<void>;
 }
 
 export function useBatchActions(): BatchActions {
@@ -72,7 +72,7 @@ export function useBatchActions(): BatchActions {
       showToast({ message: `${batch.variety} marked done` });
     },
 
-    async deleteBatch(batch) {
+    async deleteBatch(batch, onConfirm) {
       const { observationCount, photoCount, taskCount } =
         await batches.countChildRecords(batch.id);
       const children = `${formatCount(observationCount, 'observation')}, ${formatCount(photoCount, 'photo')} and ${formatCount(taskCount, 'task')}`;
@@ -83,10 +83,10 @@ export function useBatchActions(): BatchActions {
         confirmLabel: 'Delete batch',
         isDestructive: true,
       });
-      if (!isConfirmed) return false;
+      if (!isConfirmed) return;
+      onConfirm?.();
       await batches.deleteBatch(batch.id);
       showToast({ message: `${batch.variety} deleted` });
-      return true;
     },
   };
 }

@@ -70,9 +70,7 @@ export function BatchDetailScreen({
         icon: 'trash-outline',
         label: 'Delete',
         isDestructive: true,
-        onPress: async () => {
-          if (await deleteBatch(batch)) navigation.goBack();
-        },
+        onPress: () => deleteBatch(batch, () => navigation.goBack()),
       },
     ]);
   }
