@@ -6,6 +6,7 @@ import { Screen } from '@/components/ui/Screen';
 // babel-plugin-inline-import resolves relative paths only.
 import helpMarkdown from '../../../assets/pages/help.md';
 import legalMarkdown from '../../../assets/pages/legal.md';
+import licensesMarkdown from '../../../assets/pages/licenses.md';
 
 export function HelpScreen(): ReactElement {
   return (
@@ -18,7 +19,7 @@ export function HelpScreen(): ReactElement {
 export function LegalScreen(): ReactElement {
   return (
     <Screen title="Legal">
-      <MarkdownPage markdown={legalMarkdown} />
+      <MarkdownPage markdown={`${legalMarkdown}\n${licensesMarkdown}`} />
     </Screen>
   );
 }
