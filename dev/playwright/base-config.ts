@@ -27,7 +27,8 @@ export const BASE_CONFIG = {
     command: `npm run preview -- --port ${port}`,
     cwd: repositoryDirectory,
     port: Number(port),
-    env: { BROWSER: 'none' },
+    // CI turns off hot reloading, which would reset a page in the middle of a test.
+    env: { BROWSER: 'none', CI: '1' },
     reuseExistingServer: true,
     timeout: 120_000,
   },
