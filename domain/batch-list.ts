@@ -5,6 +5,7 @@ import { compareStrings } from './collections';
 
 export interface BatchListItem extends BatchSummary {
   earliestOpenTask: Task | null;
+  latestPhotoPath: string | null;
 }
 
 export const STATUS_FILTERS = [

@@ -27,7 +27,7 @@ export interface BatchSummary {
   /** Days from sowing to today, or to `archivedAt` in an archived season. */
   dayNumber: number | null;
   latestObservation: Observation | null;
-  latestPhotoPath: string | null;
+
   germinationRatePct: number | null;
   hasSprouts: boolean;
   firstSproutDay: number | null;
@@ -53,7 +53,7 @@ export function deriveBatchStatus(
 
 /**
  * `observations` is oldest first. It can be a subset that holds the latest
- * observation, the first with sprouts and the last with a photo.
+ * observation and the first with sprouts.
  */
 export function summarizeBatch(
   batch: Batch,
@@ -73,8 +73,6 @@ export function summarizeBatch(
     status,
     dayNumber,
     latestObservation,
-    latestPhotoPath:
-      observations.findLast(item => item.photoPath)?.photoPath ?? null,
     germinationRatePct:
       latestObservation &&
       calculateGerminationRate(

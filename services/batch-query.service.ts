@@ -49,9 +49,17 @@ export class BatchQueryService {
     });
     const tasksByBatchId = groupBy(openTasks, task => task.batchId);
     const summaries = await loadBatchSummaries(this.context, seasons, batches);
+    const photoObservations = await repository.findObservationPerBatch('last', {
+      batchIds: listIds(batches),
+      hasPhoto: true,
+    });
+    const photoPathsByBatchId = new Map(
+      photoObservations.map(item => [item.batchId, item.photoPath])
+    );
     const items = summaries.map(summary => ({
       ...summary,
       earliestOpenTask: tasksByBatchId.get(summary.batch.id)?.[0] ?? null,
+      latestPhotoPath: photoPathsByBatchId.get(summary.batch.id) ?? null,
     }));
     return {
       activeSeason,

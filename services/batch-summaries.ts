@@ -4,7 +4,7 @@ import type { Batch, Season } from '@/types/records';
 
 import type { ServiceContext } from './service-context';
 
-/** Reads at most three observations per batch, in three queries. Keeps the order of `batches`. */
+/** Reads at most two observations per batch, in two queries. Keeps the order of `batches`. */
 export async function loadBatchSummaries(
   context: ServiceContext,
   seasons: readonly Season[],
@@ -15,7 +15,6 @@ export async function loadBatchSummaries(
   const observationLists = await Promise.all([
     repository.findObservationPerBatch('last', { batchIds }),
     repository.findObservationPerBatch('first', { batchIds, hasSprouts: true }),
-    repository.findObservationPerBatch('last', { batchIds, hasPhoto: true }),
   ]);
   return summarizeBatches(
     { seasons, batches, observations: observationLists.flat() },

@@ -50,7 +50,7 @@ export function BatchCard({ item, onPress }: BatchCardProps): ReactElement {
     <Touchable label={label.filter(Boolean).join(', ')} onPress={onPress}>
       <Card style={styles.card}>
         <Row gap="md">
-          <BatchThumbnail summary={item} />
+          <BatchThumbnail item={item} />
           <Column isFlexible>
             {origin ? (
               <AppText variant="overline" color="textSecondary">

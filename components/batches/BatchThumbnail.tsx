@@ -6,34 +6,34 @@ import { Seed } from '@/components/illustrations/Seed';
 import { Sprout } from '@/components/illustrations/Sprout';
 import { Photo } from '@/components/observations/Photo';
 import { useColors } from '@/contexts/ThemeContext';
-import type { BatchSummary } from '@/domain/batch-summary';
+import type { BatchListItem } from '@/domain/batch-list';
 import { RADIUS } from '@/theme/layout';
 
 const SIZE = 48;
 
 /** The latest photo, or a drawn sprout or seed. */
 export function BatchThumbnail({
-  summary,
+  item,
 }: {
-  summary: BatchSummary;
+  item: BatchListItem;
 }): ReactElement {
   const colors = useColors();
-  if (summary.latestPhotoPath)
-    return <Photo path={summary.latestPhotoPath} style={styles.square} />;
+  if (item.latestPhotoPath)
+    return <Photo path={item.latestPhotoPath} style={styles.square} />;
   return (
     <View
       aria-hidden
       style={[
         styles.square,
         {
-          backgroundColor: summary.hasSprouts
+          backgroundColor: item.hasSprouts
             ? colors.successTint
             : colors.primaryTint,
         },
       ]}
     >
       <Svg width={SIZE} height={SIZE}>
-        {summary.hasSprouts ? (
+        {item.hasSprouts ? (
           <Sprout x={23} y={37} scale={0.62} />
         ) : (
           <Seed x={24} y={24} scale={1} />

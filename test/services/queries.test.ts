@@ -2,7 +2,11 @@ import { openSqlRepository } from '@/database/open-repository';
 import { SqlJsConnection } from '@/dev/adapters/sql-js-connection';
 import { generateSeasons } from '@/dev/sample-data/generated-seasons';
 
-import { buildBatchInput, buildTaskInput } from '../support/builders';
+import {
+  buildBatchInput,
+  buildObservationInput,
+  buildTaskInput,
+} from '../support/builders';
 import { createTestServices } from '../support/test-services';
 
 describe('Today', () => {
@@ -70,6 +74,28 @@ describe('Today', () => {
       { summaries: [{ batch: { sowDate: '2027-03-09' } }] },
     ]);
   });
+});
+
+it('gives a batch card the latest photo, even when a later observation has none', async () => {
+  const { services, platform } = await createTestServices();
+  const { id } = await services.batches.createBatch(buildBatchInput());
+  const observations = [];
+  for (const photoPath of [
+    (await platform.photoPicker.pickPhoto()).path,
+    (await platform.photoPicker.pickPhoto()).path,
+    null,
+  ]) {
+    observations.push(
+      await services.observations.createObservation(
+        id,
+        buildObservationInput({ photoPath })
+      )
+    );
+  }
+
+  const { items } = await services.batchQueries.getBatchList(false);
+
+  expect(items).toMatchObject([{ latestPhotoPath: observations[1].photoPath }]);
 });
 
 describe('query counts on SQL', () => {
