@@ -1,5 +1,6 @@
-const expoConfig = require('eslint-config-expo/flat');
+/* global __dirname */
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 const UI_LAYERS = ['components', 'contexts', 'hooks', 'theme', 'assets'];
 const CORE_LAYERS = ['services', 'domain', 'types'];
@@ -42,17 +43,16 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'test-results']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: {
+      'import/resolver': { typescript: true },
+      // dev/preview has a package.json of its own, but uses the root's packages.
+      'import/external-module-folders': [`${__dirname}/node_modules`],
+    },
     rules: {
       'import/order': [
         'error',
         {
-          groups: [
-            ['builtin', 'external'],
-            'internal',
-            ['parent', 'sibling', 'index'],
-          ],
-          'newlines-between': 'always',
+          groups: [['builtin', 'external'], 'internal', 'parent', 'sibling'],
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],

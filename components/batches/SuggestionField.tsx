@@ -5,8 +5,8 @@ import {
   FormTextField,
   type FormTextFieldProps,
 } from '@/components/forms/FormTextField';
-import { ChipScroller } from '@/components/ui/ChipScroller';
 import { Chip } from '@/components/ui/Chip';
+import { ChipScroller } from '@/components/ui/ChipScroller';
 import { Column } from '@/components/ui/Stack';
 import type { BatchFormValues } from '@/domain/schemas/batch-form';
 import { filterSuggestions } from '@/domain/suggestions';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
-import { RowGroup } from '@/components/ui/Card';
 import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/Card';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
 import { describeOffsets } from '@/domain/batch-text';

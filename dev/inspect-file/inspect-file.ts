@@ -7,10 +7,10 @@ import { openServices, type Services } from '@/services/open-services';
 import type { PickedDocument } from '@/types/files';
 import type { CalendarDate } from '@/types/records';
 
-import { createReport, type Report } from './report';
-import { importSpreadsheet } from './spreadsheet';
 import { createHeadlessPlatform } from '../adapters/headless-platform';
 import { NodeFileStore } from '../adapters/node-file-store';
+import { createReport, type Report } from './report';
+import { importSpreadsheet } from './spreadsheet';
 
 /** Returns the errors as the Restore screen lists them. */
 async function restoreBackup(

@@ -1,7 +1,6 @@
-import type { ReactElement } from 'react';
-
 import { toLocalDate, toLocalTime } from '@/domain/dates';
 import type { InlineDatePickerProps } from '@/types/date-picker';
+import type { ReactElement } from 'react';
 
 export function BrowserDatePicker({
   mode,

@@ -6,13 +6,13 @@ import type { Repository } from '@/types/repository';
 import { createHeadlessPlatform } from '../adapters/headless-platform';
 import { MemoryNotificationScheduler } from '../adapters/memory-notification-scheduler';
 import { DATA_SETS } from '../sample-data/data-sets';
-import { BrowserDatePicker } from './BrowserDatePicker';
 import { BrowserFileStore } from './browser-file-store';
 import {
   createDocumentPicker,
   createPhotoPicker,
   createShareSheet,
 } from './browser-pickers';
+import { BrowserDatePicker } from './BrowserDatePicker';
 import { drawTrayPhoto } from './tray-photo';
 
 /** Starts at `startTime` and runs at normal speed. */

@@ -5,8 +5,8 @@ import path from 'node:path';
 
 import type { BackupData } from '@/domain/backup/format';
 
-import { test } from './fixtures';
 import type { PreviewPage } from '../playwright/preview-page';
+import { test } from './fixtures';
 
 interface BackupFile {
   name: string;

@@ -1,7 +1,7 @@
 import path from 'node:path';
 
-import { test } from './fixtures';
 import type { PreviewPage } from '../playwright/preview-page';
+import { test } from './fixtures';
 
 const FIXTURE_DIRECTORY = path.resolve(__dirname, '../../test/fixtures/csv');
 

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 
 import type { CalendarDate } from '@/types/records';
 
+import { seasonNameSchema } from '../schemas/fields';
 import { isBlankCell, isMissingValue } from './cell-kind';
 import {
   isDateSerialNumber,
@@ -15,7 +16,6 @@ import {
   isPlainInteger,
   parseIntegerCell,
 } from './number-text';
-import { seasonNameSchema } from '../schemas/fields';
 
 export type CellResult<Value> = { value: Value } | { cause: string };
 export type CellReader<Value> = (cell: string) => CellResult<Value>;

@@ -1,16 +1,16 @@
 import type { CalendarDate, DayOffsets, Instant } from '@/types/records';
 
+import type { BatchInput } from '../schemas/batch-form';
+import { instantSchema } from '../schemas/fields';
+import { describeCountLimit } from '../schemas/observation-form';
+import { offsetsFormSchema } from '../schemas/offsets-form';
+import { toFieldText } from '../schemas/typed-text';
 import type { ImportAnswers } from './answers';
 import { isBlankCell } from './cell-kind';
 import { validateValue } from './cell-readers';
 import { createFieldReaders, type FieldReaders } from './field-readers';
 import type { Spreadsheet, SpreadsheetRow } from './spreadsheet';
 import { isTotalsRow } from './totals-row';
-import type { BatchInput } from '../schemas/batch-form';
-import { instantSchema } from '../schemas/fields';
-import { describeCountLimit } from '../schemas/observation-form';
-import { offsetsFormSchema } from '../schemas/offsets-form';
-import { toFieldText } from '../schemas/typed-text';
 
 const EXTRA_CELLS_CAUSE =
   'This row has more cells than there are headings. Put quotation marks around a value that contains a comma or a semicolon, or remove the extra one.';

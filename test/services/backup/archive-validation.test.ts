@@ -1,5 +1,7 @@
 import { OperationCancelledError } from '@/services/backup/operation-monitor';
 
+import { PHOTO_BYTES } from '../../fakes/fake-pickers';
+import { createTestServices } from '../../support/test-services';
 import {
   buildBackupData,
   buildBackupZip,
@@ -10,8 +12,6 @@ import {
   validateBytes,
 } from './backup-support';
 import { buildZip } from './zip-builder';
-import { PHOTO_BYTES } from '../../fakes/fake-pickers';
-import { createTestServices } from '../../support/test-services';
 
 const [DATA_ENTRY, PHOTO_ENTRY] = listBackupEntries(buildBackupData());
 

@@ -4,7 +4,6 @@ import { join } from 'node:path';
 
 import { loadRecordSet } from '@/services/backup/export-plan';
 
-import { buildZip } from './zip-builder';
 import { PHOTO_BYTES } from '../../fakes/fake-pickers';
 import {
   buildBatch,
@@ -14,6 +13,7 @@ import {
   buildTask,
   createTestId,
 } from '../../support/builders';
+import { buildZip } from './zip-builder';
 
 export function readFixture(path) {
   return Uint8Array.from(readFileSync(join(__dirname, '../../fixtures', path)));

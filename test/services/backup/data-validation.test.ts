@@ -1,5 +1,3 @@
-import { buildBackupData, validateBytes } from './backup-support';
-import { buildZip } from './zip-builder';
 import { PHOTO_BYTES } from '../../fakes/fake-pickers';
 import {
   buildObservation,
@@ -7,6 +5,8 @@ import {
   createTestId,
 } from '../../support/builders';
 import { createTestServices } from '../../support/test-services';
+import { buildBackupData, validateBytes } from './backup-support';
+import { buildZip } from './zip-builder';
 
 const UNKNOWN_ID = 'ffffffff-0000-4000-8000-000000000000';
 

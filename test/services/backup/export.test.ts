@@ -2,15 +2,15 @@ import { findExceededLimit } from '@/services/backup/export-plan';
 import { OperationCancelledError } from '@/services/backup/operation-monitor';
 import { StorageFullError } from '@/types/errors';
 
+import { PHOTO_BYTES } from '../../fakes/fake-pickers';
+import { buildBatchInput } from '../../support/builders';
+import { createTestServices } from '../../support/test-services';
 import {
   buildRecords,
   openSharedZip,
   storeRecords,
   validateBytes,
 } from './backup-support';
-import { PHOTO_BYTES } from '../../fakes/fake-pickers';
-import { buildBatchInput } from '../../support/builders';
-import { createTestServices } from '../../support/test-services';
 
 async function createStoredServices(options = {}) {
   const { services, platform } = await createTestServices();

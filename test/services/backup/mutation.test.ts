@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { createTestServices } from '../../support/test-services';
 import {
   buildRecords,
   loadContent,
@@ -8,7 +9,6 @@ import {
   storeRecords,
   validateBytes,
 } from './backup-support';
-import { createTestServices } from '../../support/test-services';
 
 const MUTATIONS = {
   flipBit: (bytes, index, value) =>

@@ -1,9 +1,9 @@
 import { StorageFullError } from '@/types/errors';
 
-import { buildRecords, loadContent, storeRecords } from './backup-support';
 import { PHOTO_BYTES } from '../../fakes/fake-pickers';
 import { buildBatchInput } from '../../support/builders';
 import { createTestServices } from '../../support/test-services';
+import { buildRecords, loadContent, storeRecords } from './backup-support';
 
 async function createUsedServices() {
   const { services, platform, repository } = await createTestServices({

@@ -1,6 +1,8 @@
 // React Native runs setImmediate callbacks as microtasks, so only a timer lets the UI draw.
 import { randomBytes } from 'node:crypto';
 
+import { buildObservation } from '../../support/builders';
+import { createTestServices } from '../../support/test-services';
 import {
   buildBackupData,
   buildBackupZip,
@@ -11,8 +13,6 @@ import {
   validateBytes,
 } from './backup-support';
 import { buildZip } from './zip-builder';
-import { buildObservation } from '../../support/builders';
-import { createTestServices } from '../../support/test-services';
 
 const LARGE_PHOTO = Uint8Array.from(randomBytes(3_000_000));
 

@@ -5,6 +5,7 @@ import { SqlJsConnection } from '@/dev/adapters/sql-js-connection';
 import { openServices } from '@/services/open-services';
 import { StorageFullError } from '@/types/errors';
 
+import { createTestPlatform } from '../../support/test-services';
 import {
   buildBackupData,
   buildBackupZip,
@@ -13,7 +14,6 @@ import {
   storeRecords,
   validateBytes,
 } from './backup-support';
-import { createTestPlatform } from '../../support/test-services';
 
 const OLD_RECORDS = buildRecords({ variety: 'Basil', photoCount: 2 });
 const BACKUP_BYTES = buildBackupZip(buildBackupData({ photoCount: 3 }));

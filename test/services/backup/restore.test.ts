@@ -1,6 +1,12 @@
 import { OperationCancelledError } from '@/services/backup/operation-monitor';
 import { StorageFullError } from '@/types/errors';
 
+import { PHOTO_BYTES } from '../../fakes/fake-pickers';
+import { buildBatchInput, buildSeason } from '../../support/builders';
+import {
+  createSqlRepository,
+  createTestServices,
+} from '../../support/test-services';
 import {
   buildBackupData,
   buildBackupZip,
@@ -12,12 +18,6 @@ import {
   validateBytes,
 } from './backup-support';
 import { buildZip } from './zip-builder';
-import { PHOTO_BYTES } from '../../fakes/fake-pickers';
-import { buildBatchInput, buildSeason } from '../../support/builders';
-import {
-  createSqlRepository,
-  createTestServices,
-} from '../../support/test-services';
 
 /** Holds a Basil batch with a photo and a pending reminder. */
 async function createStoredServices() {

@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
-import { loadContent, restoreBytes } from './backup-support';
 import { createTestId } from '../../support/builders';
 import {
   createSqlRepository,
   createTestServices,
 } from '../../support/test-services';
+import { loadContent, restoreBytes } from './backup-support';
 
 const generateText = maxLength =>
   fc

@@ -4,12 +4,12 @@ import { openSqlRepository } from '@/database/open-repository';
 import { SqlJsConnection } from '@/dev/adapters/sql-js-connection';
 import { loadRecordSet } from '@/services/backup/export-plan';
 
-import { readFixture, restoreBytes } from './backup-support';
 import records from '../../fixtures/v1/records.json';
 import {
   createSqlRepository,
   createTestServices,
 } from '../../support/test-services';
+import { readFixture, restoreBytes } from './backup-support';
 
 it('opens a version 1 database with every record', async () => {
   const connection = await SqlJsConnection.open(

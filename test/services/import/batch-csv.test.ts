@@ -3,10 +3,10 @@ import * as fc from 'fast-check';
 import { importSpreadsheet } from '@/dev/inspect-file/spreadsheet';
 import { loadBatchSummaries } from '@/services/batch-summaries';
 
-import { writeDocument } from './import-helpers';
 import { buildBatchInput, buildObservationInput } from '../../support/builders';
 import { createTestServices } from '../../support/test-services';
 import { setTimeZone } from '../../support/time-zone';
+import { writeDocument } from './import-helpers';
 
 async function exportBytes({ services, platform }, scope = 'allSeasons') {
   await services.batchCsv.exportBatchCsv(scope);

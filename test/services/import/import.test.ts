@@ -6,6 +6,12 @@ import {
 } from '@/domain/schemas/records';
 import { StorageFullError } from '@/types/errors';
 
+import { buildBatchInput } from '../../support/builders';
+import {
+  createSqlRepository,
+  createTestServices,
+} from '../../support/test-services';
+import { setTimeZone } from '../../support/time-zone';
 import {
   importContent,
   parseContent,
@@ -13,12 +19,6 @@ import {
   readCsvFixture,
   writeDocument,
 } from './import-helpers';
-import { buildBatchInput } from '../../support/builders';
-import {
-  createSqlRepository,
-  createTestServices,
-} from '../../support/test-services';
-import { setTimeZone } from '../../support/time-zone';
 
 let services, platform, repository;
 

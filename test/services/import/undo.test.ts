@@ -1,4 +1,3 @@
-import { importContent, readCsvFixture } from './import-helpers';
 import {
   buildBatchInput,
   buildObservationInput,
@@ -8,6 +7,7 @@ import {
   createSqlRepository,
   createTestServices,
 } from '../../support/test-services';
+import { importContent, readCsvFixture } from './import-helpers';
 
 let services, repository, receipt, importedBatch, importedSeason;
 
