@@ -1,4 +1,3 @@
-/* global __dirname */
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
@@ -45,8 +44,7 @@ module.exports = defineConfig([
   {
     settings: {
       'import/resolver': { typescript: true },
-      // dev/preview has a package.json of its own, but uses the root's packages.
-      'import/external-module-folders': [`${__dirname}/node_modules`],
+      'import/internal-regex': '^@/',
     },
     rules: {
       'import/order': [

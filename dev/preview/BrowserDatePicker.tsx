@@ -1,6 +1,7 @@
+import type { ReactElement } from 'react';
+
 import { toLocalDate, toLocalTime } from '@/domain/dates';
 import type { InlineDatePickerProps } from '@/types/date-picker';
-import type { ReactElement } from 'react';
 
 export function BrowserDatePicker({
   mode,

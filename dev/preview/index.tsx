@@ -1,5 +1,6 @@
-import { App } from '@/app/App';
 import { registerRootComponent } from 'expo';
+
+import { App } from '@/app/App';
 
 import { createPreviewPlatform } from './preview-platform';
 
