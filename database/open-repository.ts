@@ -21,8 +21,9 @@ async function migrateDatabase(
       `Unsupported database: user_version=${schemaVersion}, maximum=${migrations.length}`
     );
   }
+  // secure_delete overwrites deleted rows, which would otherwise stay in free pages.
   await connection.executeScript(
-    'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;'
+    'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;'
   );
   for (const [index, migration] of migrations.entries()) {
     if (index < schemaVersion) continue;

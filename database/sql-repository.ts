@@ -143,13 +143,18 @@ export class SqlRepository implements Repository {
     });
   }
 
-  replaceAllRecords(records: RecordSet): Promise<void> {
-    return this.enqueueTransaction(async () => {
+  async replaceAllRecords(records: RecordSet): Promise<void> {
+    await this.enqueueTransaction(async () => {
       for (const tableName of CHILDREN_FIRST) {
         await this.connection.executeScript(`DELETE FROM ${tableName}`);
       }
       await this.upsertRecords(records);
     });
+    // Removes the old rows from the write-ahead log too. The transaction has
+    // committed, so a failure here must not be reported.
+    await this.selectRows('PRAGMA wal_checkpoint(TRUNCATE)').catch(
+      () => undefined
+    );
   }
 
   private async upsertRecords(records: Partial<RecordSet>): Promise<void> {

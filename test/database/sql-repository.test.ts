@@ -6,6 +6,7 @@ import { NewerDatabaseError, StorageFullError } from '@/types/errors';
 import {
   buildBatch,
   buildObservation,
+  buildRecordSet,
   buildSeason,
   buildTask,
 } from '../support/builders';
@@ -58,6 +59,18 @@ describe('constraints', () => {
       repository.commitChanges({ deletes: { seasons: [season.id] } })
     ).rejects.toThrow(/FOREIGN KEY/);
   });
+});
+
+it('leaves no replaced text in the database file', async () => {
+  await repository.commitChanges({
+    upserts: { batches: [{ ...batch, notes: 'Private note. '.repeat(100) }] },
+  });
+
+  await repository.replaceAllRecords(buildRecordSet());
+
+  expect(Buffer.from(connection.exportBytes()).includes('Private note')).toBe(
+    false
+  );
 });
 
 describe('full disk', () => {
