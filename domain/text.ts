@@ -71,6 +71,25 @@ export function formatDayDistance(days: number): string {
   return days > 0 ? `in ${days} days` : `${-days} days ago`;
 }
 
+/** One line of at most `maximumLength` characters, then an ellipsis if `text` has more. */
+export function abbreviateText(text: string, maximumLength: number): string {
+  const characters = [...text.replace(/\s+/g, ' ')];
+  const line = characters.slice(0, maximumLength).join('');
+  return characters.length > maximumLength ? `${line}…` : line;
+}
+
+/** Replaces spaces with no-break spaces, so that a short phrase wraps as a whole. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
+
+/** "a", "a and b", "a, b and c". */
+export function formatList(items: readonly string[]): string {
+  return items.length < 2
+    ? items.join('')
+    : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+}
+
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

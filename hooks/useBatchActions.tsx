@@ -2,11 +2,31 @@ import { ChoiceDialog } from '@/components/modals/ChoiceDialog';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useToast } from '@/contexts/ToastContext';
-import { formatCount } from '@/domain/text';
+import { formatCount, formatList } from '@/domain/text';
+import type { BatchChildCounts } from '@/services/batch.service';
 import type { Batch } from '@/types/records';
 
 import { useAction } from './useAction';
 import { useConfirmation } from './useConfirmation';
+
+function describeDeletion({
+  observationCount,
+  photoCount,
+  taskCount,
+}: BatchChildCounts): string {
+  const children = Object.entries({
+    observation: observationCount,
+    photo: photoCount,
+    task: taskCount,
+  })
+    .filter(([, count]) => count > 0)
+    .map(([noun, count]) => formatCount(count, noun));
+  const childrenText =
+    children.length > 0
+      ? `This also deletes its ${formatList(children)}.`
+      : 'It has no observations, photos or tasks.';
+  return `${childrenText} This can’t be undone.`;
+}
 
 interface BatchActions {
   toggleArchived: (batch: Batch) => Promise<void>;
@@ -73,13 +93,10 @@ export function useBatchActions(): BatchActions {
     },
 
     async deleteBatch(batch, onConfirm) {
-      const { observationCount, photoCount, taskCount } =
-        await batches.countChildRecords(batch.id);
-      const children = `${formatCount(observationCount, 'observation')}, ${formatCount(photoCount, 'photo')} and ${formatCount(taskCount, 'task')}`;
       const isConfirmed = await requestConfirmation({
         icon: 'trash-outline',
         title: `Delete ${batch.variety}?`,
-        message: `This also deletes its ${children}. It can’t be undone.`,
+        message: describeDeletion(await batches.countChildRecords(batch.id)),
         confirmLabel: 'Delete batch',
         isDestructive: true,
       });

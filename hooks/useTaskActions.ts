@@ -5,6 +5,7 @@ import { useFormatter, useServices } from '@/contexts/ServicesContext';
 import { useToast } from '@/contexts/ToastContext';
 import { addDays, toLocalDate } from '@/domain/dates';
 import { isOverdue } from '@/domain/repeats';
+import { abbreviateText } from '@/domain/text';
 import type { TaskCompletion } from '@/services/task.service';
 import type { CalendarDate, Instant, Task } from '@/types/records';
 
@@ -85,7 +86,10 @@ export function useTaskActions(): TaskActions {
     const nextText = nextTask
       ? `. Next: ${formatter.formatRelativeDate(toLocalDate(nextTask.dueAt))}`
       : '';
-    showToast({ message: `Done: ${task.title}${nextText}`, actions });
+    showToast({
+      message: `Done: ${abbreviateText(task.title, 40)}${nextText}`,
+      actions,
+    });
   }
 
   function announcePostponement(task: Task, previousDueAt: Instant): void {

@@ -57,5 +57,5 @@ export const TEXT_STYLES = {
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
-/** The largest font scale for running text, and for text in a control of fixed size. */
-export const MAX_FONT_SCALE = { text: 2, compact: 1.2 } as const;
+/** The largest font scale for running text, for controls and dense rows, and for text in a box of fixed size. */
+export const MAX_FONT_SCALE = { text: 2, control: 1.5, compact: 1.2 } as const;

@@ -1,16 +1,16 @@
-import { formatBatchCount, formatCount } from '@/domain/text';
+import { formatBatchCount, formatCount, formatList } from '@/domain/text';
 import type { RecordCounts } from '@/types/records';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 
 /** "3 batches, 12 observations, 4 photos and 1 task". */
 export function describeCounts(counts: RecordCounts): string {
-  const leadingParts = [
+  return formatList([
     formatBatchCount(counts.batches),
     formatCount(counts.observations, 'observation'),
     formatCount(counts.photos, 'photo'),
-  ];
-  return `${leadingParts.join(', ')} and ${formatCount(counts.tasks, 'task')}`;
+    formatCount(counts.tasks, 'task'),
+  ]);
 }
 
 /** "320 MB" or "1.2 GB", rounded up. */

@@ -13,11 +13,14 @@ import { useFormatter } from '@/contexts/ServicesContext';
 import type { BatchListItem } from '@/domain/batch-list';
 import { describeNextStep, describeSowing } from '@/domain/batch-text';
 import { formatSeasonTitle } from '@/domain/seasons';
-import { joinDetails } from '@/domain/text';
+import { abbreviateText, joinDetails, preventLineBreaks } from '@/domain/text';
 import { SPACING } from '@/theme/layout';
 
 import { BatchThumbnail } from './BatchThumbnail';
 import { NO_SPROUTS_PILL, STATUS_PILLS } from './status-pill';
+
+/** Leaves room for the sow date. */
+const MAX_LOCATION_LENGTH = 20;
 
 interface BatchCardProps {
   item: BatchListItem;
@@ -27,7 +30,10 @@ interface BatchCardProps {
 export function BatchCard({ item, onPress }: BatchCardProps): ReactElement {
   const formatter = useFormatter();
   const { batch, season, status, dayNumber } = item;
-  const details = joinDetails(batch.location, describeSowing(item, formatter));
+  const details = joinDetails(
+    abbreviateText(batch.location, MAX_LOCATION_LENGTH),
+    preventLineBreaks(describeSowing(item, formatter))
+  );
   const nextStep = describeNextStep(item, item.earliestOpenTask, formatter);
   const pill = item.hasNoSproutsPastWindow
     ? NO_SPROUTS_PILL
@@ -53,14 +59,19 @@ export function BatchCard({ item, onPress }: BatchCardProps): ReactElement {
           <BatchThumbnail item={item} />
           <Column isFlexible>
             {origin ? (
-              <AppText variant="overline" color="textSecondary">
+              <AppText isControl variant="overline" color="textSecondary">
                 {origin}
               </AppText>
             ) : null}
-            <AppText variant="cardTitle" numberOfLines={2}>
+            <AppText isControl variant="cardTitle" numberOfLines={2}>
               {batch.variety}
             </AppText>
-            <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+            <AppText
+              isControl
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={2}
+            >
               {details}
             </AppText>
           </Column>
@@ -83,7 +94,7 @@ export function BatchCard({ item, onPress }: BatchCardProps): ReactElement {
         <Row canWrap>
           <Row style={styles.nextStep}>
             <Icon name="arrow-forward" size={16} color="textSecondary" />
-            <AppText variant="label" numberOfLines={2}>
+            <AppText isControl variant="label" numberOfLines={2}>
               {nextStep}
             </AppText>
           </Row>

@@ -9,7 +9,12 @@ import { useFormatter } from '@/contexts/ServicesContext';
 import { createStyleHook } from '@/contexts/ThemeContext';
 import type { BatchSummary } from '@/domain/batch-summary';
 import { describeSowing } from '@/domain/batch-text';
-import { formatCount, formatInteger, joinDetails } from '@/domain/text';
+import {
+  formatCount,
+  formatInteger,
+  joinDetails,
+  preventLineBreaks,
+} from '@/domain/text';
 import { RADIUS, SPACING } from '@/theme/layout';
 
 import { StageStepper } from './StageStepper';
@@ -33,30 +38,36 @@ export function BatchHero({
       <Row gap="lg" canWrap>
         <RateRing ratePct={summary.germinationRatePct} appearance="hero" />
         <Column gap="xs" style={styles.text}>
-          <Row gap="xs" canWrap>
+          <Row>
             <View
               accessible
               aria-label={`Status: ${STATUS_PILLS[status].label}`}
             >
               <Pill label={STATUS_PILLS[status].label} tone="gold" />
             </View>
-            {summary.hasNoSproutsPastWindow && <Pill {...NO_SPROUTS_PILL} />}
           </Row>
           <AppText variant="value" color="onHero" isCompact>
             {latestObservation
               ? `${formatInteger(latestObservation.sproutedCount)} of ${formatInteger(batch.seedQuantity)} sprouted`
               : formatCount(batch.seedQuantity, 'seed')}
           </AppText>
-          <AppText variant="caption" color="onHeroSecondary">
+          <AppText variant="caption" color="onHeroSecondary" isControl>
             {joinDetails(
               batch.location,
-              isGrowing
-                ? `Day ${dayNumber}`
-                : describeSowing(summary, formatter)
+              preventLineBreaks(
+                isGrowing
+                  ? `Day ${dayNumber}`
+                  : describeSowing(summary, formatter)
+              )
             )}
           </AppText>
         </Column>
       </Row>
+      {summary.hasNoSproutsPastWindow && (
+        <Row>
+          <Pill {...NO_SPROUTS_PILL} />
+        </Row>
+      )}
       <StageStepper summary={summary} />
     </View>
   );

@@ -20,6 +20,9 @@ import { GerminationCard } from './GerminationCard';
 import { HeightCard } from './HeightCard';
 import { NextStepCard } from './NextStepCard';
 
+/** A longer variety may be cut off in the screen's title. */
+const MAX_TITLE_LENGTH = 28;
+
 /** Everything above the timeline in Batch Detail. */
 export function BatchOverview({
   detail,
@@ -79,6 +82,10 @@ export function BatchOverview({
 
 function BatchNotesCard({ batch }: { batch: Batch }): ReactElement | null {
   const facts = [
+    {
+      label: 'Variety',
+      text: batch.variety.length > MAX_TITLE_LENGTH ? batch.variety : '',
+    },
     { label: 'Seed source or packet', text: batch.seedSource },
     { label: 'Notes', text: batch.notes },
   ].filter(fact => fact.text !== '');

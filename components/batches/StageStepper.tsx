@@ -114,7 +114,7 @@ export function StageStepper({
                 isCompact
                 isCentered
               >
-                {dateText}
+                {dateText.replace(' – ', ' –\n')}
               </AppText>
             )}
           </View>

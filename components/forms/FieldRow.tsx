@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/theme/layout';
 
-/** Fields side by side, in equal widths. */
+/** Fields side by side, or stacked when their text needs more than half the width. */
 export function FieldRow({ children }: { children: ReactNode }): ReactElement {
   return (
     <View style={styles.row}>
@@ -15,6 +15,6 @@ export function FieldRow({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md },
-  cell: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  cell: { flexGrow: 1, flexShrink: 1, minWidth: '47%' },
 });

@@ -38,7 +38,9 @@ export function FormField({
 }: FormFieldProps & { children: ReactNode }): ReactElement {
   return (
     <View style={[styles.field, style]}>
-      <AppText variant="label">{label}</AppText>
+      <AppText variant="label" isControl>
+        {label}
+      </AppText>
       {children}
       <FieldError message={errorMessage} />
       {hint && !errorMessage ? (

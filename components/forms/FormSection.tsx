@@ -23,7 +23,7 @@ export function FormSection({
     <Column gap="md">
       <Row>
         <IconDisc icon={icon} tone={tone} size={30} />
-        <AppText role="heading" variant="section">
+        <AppText isControl role="heading" variant="section">
           {title}
         </AppText>
       </Row>

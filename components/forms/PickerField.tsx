@@ -58,7 +58,8 @@ export function PickerField({
 const styles = StyleSheet.create({
   frame: { paddingHorizontal: 0, gap: 0 },
   value: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',

@@ -65,7 +65,12 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  input: { flex: 1, minHeight: FIELD_HEIGHT - 2, paddingVertical: SPACING.sm },
+  input: {
+    flex: 1,
+    width: 0,
+    minHeight: FIELD_HEIGHT - 2,
+    paddingVertical: SPACING.sm,
+  },
   multiline: {
     minHeight: 104,
     paddingVertical: SPACING.md,

@@ -1,6 +1,5 @@
-import { abbreviateCell } from '@/domain/import/abbreviate-cell';
 import type { SpreadsheetColumn } from '@/domain/import/spreadsheet';
-import { joinDetails } from '@/domain/text';
+import { abbreviateText, joinDetails } from '@/domain/text';
 
 const SHOWN_SAMPLE_COUNT = 2;
 const MAX_SAMPLE_LENGTH = 20;
@@ -10,6 +9,6 @@ export function formatSampleCells({ sampleCells }: SpreadsheetColumn): string {
   return joinDetails(
     ...[...new Set(sampleCells)]
       .slice(0, SHOWN_SAMPLE_COUNT)
-      .map(cell => abbreviateCell(cell, MAX_SAMPLE_LENGTH))
+      .map(cell => abbreviateText(cell, MAX_SAMPLE_LENGTH))
   );
 }

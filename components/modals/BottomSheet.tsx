@@ -37,7 +37,7 @@ export function BottomSheet({
         ]}
       >
         <Row isSpread style={styles.header}>
-          <AppText role="heading" variant="section" numberOfLines={2}>
+          <AppText isControl role="heading" variant="section" numberOfLines={2}>
             {title}
           </AppText>
           <IconButton

@@ -49,7 +49,7 @@ export function ToastView({
           name={toast.isError ? 'alert-circle' : 'checkmark-circle'}
           color={toast.isError ? 'germination' : 'leafLight'}
         />
-        <AppText variant="label" color="onHero">
+        <AppText isControl variant="label" color="onHero">
           {toast.message}
         </AppText>
       </Touchable>
@@ -65,7 +65,7 @@ export function ToastView({
               }}
               style={styles.action}
             >
-              <AppText variant="label" color="germination">
+              <AppText isControl variant="label" color="germination">
                 {label}
               </AppText>
             </Touchable>

@@ -15,7 +15,7 @@ import {
   createCountTextSchema,
   type ObservationFormValues,
 } from '@/domain/schemas/observation-form';
-import { formatCount, formatRate } from '@/domain/text';
+import { abbreviateText, formatCount, formatRate } from '@/domain/text';
 import { SPACING } from '@/theme/layout';
 import type { Batch, Observation } from '@/types/records';
 
@@ -54,15 +54,18 @@ export function CountCard({
       <AppText
         variant="overline"
         color="textSecondary"
+        isControl
         isCentered
-      >{`${batch.variety} · total sprouted so far`}</AppText>
-      <CountStepper
-        label="Sprouted count"
-        value={countText}
-        maximum={batch.seedQuantity}
-        isLarge
-        onChange={setCountText}
-      />
+      >{`${abbreviateText(batch.variety, 30)} · total sprouted so far`}</AppText>
+      <Column style={styles.stepper}>
+        <CountStepper
+          label="Sprouted count"
+          value={countText}
+          maximum={batch.seedQuantity}
+          isLarge
+          onChange={setCountText}
+        />
+      </Column>
       <Column gap="xs" style={styles.notes}>
         <AppText variant="caption" color="textSecondary" isCentered>
           {`of ${formatCount(batch.seedQuantity, 'seed')}`}
@@ -76,7 +79,7 @@ export function CountCard({
               </AppText>
             </>
           )}
-          {countChange > 0 && ` · ${countChange} more than last time`}
+          {countChange > 0 && ` · ${countChange} more than before`}
         </AppText>
         <LowerCountNote count={count} previousCount={previousCount} />
         <FieldError message={fieldState.error?.message} />
@@ -86,6 +89,7 @@ export function CountCard({
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.lg, paddingHorizontal: SPACING.xl },
+  card: { padding: SPACING.lg },
+  stepper: { width: '100%', maxWidth: 300, alignSelf: 'center' },
   notes: { alignItems: 'center' },
 });

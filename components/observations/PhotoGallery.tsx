@@ -93,10 +93,11 @@ export function PhotoGallery({
             )}
           </View>
           <Column isFlexible aria-live="polite">
-            <AppText variant="cardTitle" isCentered>
+            <AppText isControl variant="cardTitle" isCentered>
               {describePhoto(currentPhoto)}
             </AppText>
             <AppText
+              isControl
               variant="caption"
               color="textSecondary"
               isCentered

@@ -52,7 +52,9 @@ export const TrayRow = memo(function TrayRow({
         </AppText>
       </Column>
       <Row canWrap isSpread>
-        <Column style={styles.stepper}>
+        <Column
+          style={batch.seedQuantity > 99 ? styles.wideStepper : styles.stepper}
+        >
           <CountStepper
             label={`${batch.variety} count`}
             value={countText ?? String(previousCount)}
@@ -88,4 +90,5 @@ export const TrayRow = memo(function TrayRow({
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 14, paddingVertical: SPACING.md },
   stepper: { width: '56%', minWidth: 148 },
+  wideStepper: { width: 190 },
 });

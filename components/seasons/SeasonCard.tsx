@@ -58,11 +58,15 @@ export function SeasonCard({
         <RateRing ratePct={ratePct} />
         <Column isFlexible style={styles.text}>
           <Row canWrap style={styles.title}>
-            <AppText variant="value">{season.name}</AppText>
+            <AppText isControl variant="value" numberOfLines={2}>
+              {season.name}
+            </AppText>
             <Pill {...pill} />
           </Row>
-          <AppText variant="label">{totals}</AppText>
-          <AppText variant="caption" color="textSecondary">
+          <AppText isControl variant="label">
+            {totals}
+          </AppText>
+          <AppText isControl variant="caption" color="textSecondary">
             {dates}
           </AppText>
         </Column>

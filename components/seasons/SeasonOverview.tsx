@@ -14,7 +14,7 @@ import { useFormatter, useToday } from '@/contexts/ServicesContext';
 import { createStyleHook } from '@/contexts/ThemeContext';
 import type { BatchSummary } from '@/domain/batch-summary';
 import { describeSowing } from '@/domain/batch-text';
-import { countDaysBetween } from '@/domain/dates';
+import { countDaysBetween, getYear } from '@/domain/dates';
 import { calculateMonthAxis, type MonthAxis } from '@/domain/month-axis';
 import { formatRate } from '@/domain/text';
 import type { SeasonReport } from '@/services/season-query.service';
@@ -82,9 +82,11 @@ export function SeasonOverview({
 function MonthLabels({ axis }: { axis: MonthAxis }): ReactElement {
   const styles = useStyles();
   const formatter = useFormatter();
+  const years = axis.ticks.map(tick => getYear(tick.date));
+  const spansYears = new Set(years).size > 1;
   return (
-    <View aria-hidden style={styles.axis}>
-      {axis.ticks.map(({ date, dayIndex }) => (
+    <View aria-hidden style={[styles.axis, spansYears && styles.axisWithYears]}>
+      {axis.ticks.map(({ date, dayIndex }, index) => (
         <View
           key={date}
           style={[
@@ -100,6 +102,15 @@ function MonthLabels({ axis }: { axis: MonthAxis }): ReactElement {
           >
             {formatter.formatMonth(date)}
           </AppText>
+          {spansYears && years[index] !== years[index - 1] && (
+            <AppText
+              variant="small"
+              color="textSecondary"
+              maxFontSizeMultiplier={1}
+            >
+              {years[index]}
+            </AppText>
+          )}
         </View>
       ))}
     </View>
@@ -155,6 +166,7 @@ const useStyles = createStyleHook(colors => ({
     marginTop: 14,
     marginBottom: SPACING.xs,
   },
+  axisWithYears: { height: 32 },
   tick: {
     position: 'absolute',
     paddingLeft: SPACING.xs,

@@ -89,6 +89,7 @@ function TimelineRow({ entry }: { entry: TimelineEntry }): ReactElement {
         }
         title={title}
         detail={detail}
+        detailLineCount={4}
         accessory={null}
         accessoryLabel={formatter.formatLongDate(date)}
         control={

@@ -13,7 +13,8 @@ interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;
-  /** Limits font scaling, for text in a control of fixed size. */
+  /** Limit font scaling: see `MAX_FONT_SCALE`. */
+  isControl?: boolean;
   isCompact?: boolean;
 }
 
@@ -21,16 +22,16 @@ export function AppText({
   variant = 'body',
   color = 'text',
   isCentered = false,
+  isControl = false,
   isCompact = false,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
   const colors = useColors();
+  const scaleLimit = isControl ? MAX_FONT_SCALE.control : MAX_FONT_SCALE.text;
   return (
     <Text
-      maxFontSizeMultiplier={
-        isCompact ? MAX_FONT_SCALE.compact : MAX_FONT_SCALE.text
-      }
+      maxFontSizeMultiplier={isCompact ? MAX_FONT_SCALE.compact : scaleLimit}
       {...textProps}
       style={[
         TEXT_STYLES[variant],

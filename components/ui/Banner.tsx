@@ -3,12 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/contexts/ThemeContext';
 import { TONES, type Tone } from '@/theme/colors';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
+import { MIN_TOUCH_SIZE, RADIUS } from '@/theme/layout';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
+
+/** Brings the action to `MIN_TOUCH_SIZE` without a gap below the message. */
+const ACTION_HIT_SLOP = { top: 10 };
 
 export interface LabeledAction {
   label: string;
@@ -40,16 +43,23 @@ export function Banner({
         <Icon name={icon} size={18} color={foreground} />
       </View>
       <View style={styles.content}>
-        <AppText variant="label" color={foreground} style={styles.message}>
+        <AppText
+          isControl
+          variant="label"
+          color={foreground}
+          style={[styles.message, !action && styles.lastLine]}
+        >
           {message}
         </AppText>
         {action && (
           <Touchable
             label={action.label}
             onPress={action.onPress}
-            style={styles.action}
+            hitSlop={ACTION_HIT_SLOP}
+            style={[styles.action, styles.lastLine]}
           >
             <AppText
+              isControl
               variant="label"
               color={foreground}
               style={styles.actionLabel}
@@ -79,23 +89,9 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.button,
   },
   icon: { height: MIN_TOUCH_SIZE, justifyContent: 'center', marginRight: 10 },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-    paddingRight: 14,
-  },
-  message: { paddingVertical: 14 },
-  // The margin lets the touch area overlap the message's padding when it wraps below it.
-  action: {
-    minHeight: MIN_TOUCH_SIZE,
-    justifyContent: 'flex-end',
-    paddingBottom: 14,
-    marginTop: -SPACING.xl,
-    alignSelf: 'flex-end',
-  },
+  content: { flex: 1, alignItems: 'flex-start', paddingRight: 14 },
+  message: { paddingTop: 14 },
+  action: { paddingTop: 6 },
+  lastLine: { paddingBottom: 14 },
   actionLabel: { textDecorationLine: 'underline' },
 });

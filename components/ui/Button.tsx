@@ -67,6 +67,7 @@ export function Button({
           )
         )}
         <AppText
+          isControl
           variant={isSmall ? 'label' : 'cardTitle'}
           color={foreground}
           isCentered

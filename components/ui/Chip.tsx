@@ -26,6 +26,7 @@ export function Chip({ label, isSelected, onPress }: ChipProps): ReactElement {
     >
       <View style={[styles.face, isSelected && styles.selectedFace]}>
         <AppText
+          isControl
           variant="label"
           color={isSelected ? 'onPrimary' : 'text'}
           numberOfLines={1}

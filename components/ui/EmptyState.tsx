@@ -24,7 +24,7 @@ export function EmptyState({
     <View style={styles.container}>
       {illustration}
       <Column gap="sm" style={styles.block}>
-        <AppText role="heading" variant="value" isCentered>
+        <AppText role="heading" variant="value" isControl isCentered>
           {title}
         </AppText>
         <AppText color="textSecondary" isCentered>

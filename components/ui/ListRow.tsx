@@ -12,6 +12,8 @@ import { Touchable } from './Touchable';
 interface ListRowProps {
   title: string;
   detail?: string | undefined;
+  /** The most lines that `detail` may take. */
+  detailLineCount?: number;
   titleColor?: ColorName;
   /** Shown beside the title. */
   titleBadge?: ReactNode;
@@ -28,6 +30,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   detail,
+  detailLineCount,
   titleColor = 'text',
   titleBadge,
   leading,
@@ -38,6 +41,10 @@ export function ListRow({
   ),
   accessoryLabel,
 }: ListRowProps): ReactElement {
+  const contentStyle = [
+    styles.content,
+    leading !== undefined && styles.contentWithLeading,
+  ];
   const content = (
     <>
       {leading}
@@ -50,7 +57,11 @@ export function ListRow({
             {titleBadge}
           </Row>
           {detail ? (
-            <AppText variant="caption" color="textSecondary">
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={detailLineCount}
+            >
               {detail}
             </AppText>
           ) : null}
@@ -65,12 +76,12 @@ export function ListRow({
         <Touchable
           label={[title, detail, accessoryLabel].filter(Boolean).join(', ')}
           onPress={onPress}
-          style={styles.content}
+          style={contentStyle}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {control}
     </View>
@@ -78,14 +89,20 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
+  // The control moves below the content when less than the content's basis is left.
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
     paddingHorizontal: 14,
   },
+  contentWithLeading: { flexBasis: 172 },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 110,
     minHeight: 58,
     flexDirection: 'row',
     alignItems: 'center',

@@ -11,9 +11,9 @@ import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Row } from './Stack';
 
-/** Below this width, in unscaled points, equal tiles cannot hold a long label. */
+/** Below this width, in unscaled points, tiles have no icons and take the width of their text. */
 const MIN_EQUAL_WIDTH = 360;
-/** A longer value takes the icon's room. */
+/** A longer value takes the icons' room. */
 const MAX_LENGTH_WITH_ICON = 4;
 
 export interface Metric {
@@ -29,6 +29,9 @@ export function MetricTiles({
   metrics: readonly Metric[];
 }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
+  const hasShortValues = metrics.every(
+    ({ value }) => value.length <= MAX_LENGTH_WITH_ICON
+  );
   const hasEqualTiles =
     width / Math.min(fontScale, MAX_FONT_SCALE.compact) >= MIN_EQUAL_WIDTH;
   return (
@@ -44,7 +47,7 @@ export function MetricTiles({
             <AppText variant="value" isCompact>
               {value}
             </AppText>
-            {value.length <= MAX_LENGTH_WITH_ICON && (
+            {hasEqualTiles && hasShortValues && (
               <IconDisc icon={icon} tone={tone} size={28} />
             )}
           </Row>
@@ -59,6 +62,11 @@ export function MetricTiles({
 
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
-  tile: { flexGrow: 1, padding: 10, gap: SPACING.xs },
-  equalTile: { flexBasis: 0 },
+  tile: {
+    flexGrow: 1,
+    paddingVertical: 10,
+    paddingHorizontal: SPACING.sm,
+    gap: SPACING.xs,
+  },
+  equalTile: { flexBasis: 0, paddingHorizontal: 10 },
 });

@@ -16,7 +16,7 @@ export function Pill({ label, tone }: PillProps): ReactElement {
   const { background, foreground } = TONES[tone];
   return (
     <View style={[styles.pill, { backgroundColor: useColors()[background] }]}>
-      <AppText variant="smallStrong" color={foreground}>
+      <AppText isControl variant="smallStrong" color={foreground}>
         {label}
       </AppText>
     </View>

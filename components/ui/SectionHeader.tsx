@@ -19,7 +19,7 @@ export function SectionHeader({
 }: SectionHeaderProps): ReactElement {
   return (
     <Row canWrap isSpread style={styles.header}>
-      <AppText role="heading" variant="section" style={styles.title}>
+      <AppText isControl role="heading" variant="section" style={styles.title}>
         {title}
       </AppText>
       {action && <Button variant="text" isSmall {...action} />}

@@ -32,7 +32,9 @@ export function SwitchRow({
       style={styles.row}
     >
       <Column isFlexible>
-        <AppText variant="label">{label}</AppText>
+        <AppText variant="label" isControl>
+          {label}
+        </AppText>
         {detail ? (
           <AppText variant="caption" color="textSecondary">
             {detail}

@@ -3,8 +3,7 @@ import type { z } from 'zod';
 import type { CalendarDate } from '@/types/records';
 
 import * as fields from '../schemas/fields';
-import { foldText } from '../text';
-import { abbreviateCell } from './abbreviate-cell';
+import { foldText, abbreviateText } from '../text';
 import type { ImportAnswers } from './answers';
 import { isBlankCell, isMissingValue } from './cell-kind';
 import {
@@ -52,7 +51,7 @@ class FieldReader<Value> {
 
   /** Puts the column and the cell's text before `cause`. */
   describeCause(row: SpreadsheetRow, cause: string): string {
-    const text = abbreviateCell(this.getText(row), MAX_QUOTED_LENGTH);
+    const text = abbreviateText(this.getText(row), MAX_QUOTED_LENGTH);
     return `${this.label} is ${text === '' ? 'empty' : `“${text}”`}. ${cause}`;
   }
 }
