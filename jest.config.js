@@ -1,3 +1,5 @@
+const { cacheVersion } = require('./metro.config');
+
 const SHARED_OPTIONS = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/dev/preview/package.json'],
@@ -18,6 +20,8 @@ function createPhoneProject(system) {
   return {
     ...SHARED_OPTIONS,
     displayName: system,
+    // Part of the transform cache key, so that an edited Help or Legal page is inlined again.
+    globals: { PAGE_HASH: cacheVersion },
     preset: `jest-expo/${system}`,
     resolver: 'react-native-worklets/jest/resolver.js',
     testMatch: ['<rootDir>/test/{app,platform}/**/*.test.{ts,tsx}'],

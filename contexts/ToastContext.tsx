@@ -7,7 +7,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { ToastView, type Toast } from '@/components/modals/ToastView';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
@@ -38,6 +38,8 @@ export function ToastProvider({
 
   useEffect(() => {
     if (!toast) return undefined;
+    // The keyboard would cover the toast.
+    Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(toast.message);
     const duration =
       toast.actions || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS;

@@ -61,6 +61,7 @@ export function buildObservationCondition(
     matchAny('batchId', filter.batchIds),
     matchIf(filter.hasSprouts, 'sproutedCount > 0'),
     matchIf(filter.hasPhoto, 'photoPath IS NOT NULL'),
+    matchParameter('observedAt <= ?', filter.observedUntil),
   ]);
 }
 
@@ -69,8 +70,8 @@ export function buildTaskCondition(filter: TaskFilter): Condition {
     matchAny('id', filter.ids),
     matchAny('seasonId', filter.seasonIds),
     matchAny('batchId', filter.batchIds),
-    matchIf(filter.isOpen === true, 'completedAt IS NULL'),
-    matchIf(filter.isOpen === false, 'completedAt IS NOT NULL'),
+    matchIf(filter.isOpen, 'completedAt IS NULL'),
+
     matchIf(filter.hasReminder, 'reminderOn = 1'),
     matchIf(filter.hasNotificationId, 'notificationId IS NOT NULL'),
     matchIf(

@@ -1,6 +1,6 @@
 import type { Batch, CalendarDate, DayOffsets } from '@/types/records';
 
-import { addDays, countDaysBetween } from './dates';
+import { addDays, countDaysBetween, toLocalDate } from './dates';
 
 export type BatchSchedule = DayOffsets & Pick<Batch, 'sowDate'>;
 
@@ -35,6 +35,26 @@ export function calculateDayNumber(
   date: CalendarDate
 ): number | null {
   return sowDate === null ? null : countDaysBetween(sowDate, date);
+}
+
+export function isSownBy(
+  { sowDate }: Pick<Batch, 'sowDate'>,
+  date: CalendarDate
+): boolean {
+  return sowDate !== null && sowDate <= date;
+}
+
+/** The sow date, or else the date on which the batch was added. */
+export function getStartDate(batch: Batch): CalendarDate {
+  return batch.sowDate ?? toLocalDate(batch.createdAt);
+}
+
+/** The day of the window's end or of the transplant, whichever is later. */
+export function getLastDay({
+  germEndDays,
+  transplantDays,
+}: DayOffsets): number {
+  return Math.max(germEndDays, transplantDays ?? 0);
 }
 
 export function isInWindow(

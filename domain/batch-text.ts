@@ -12,8 +12,8 @@ export function describeSowing(
   formatter: DateFormatter
 ): string {
   if (batch.sowDate === null || dayNumber === null) return 'Not sown yet';
-  if (dayNumber < 0 && !isReadOnly)
-    return `Sowing ${formatDayDistance(-dayNumber)}`;
+  if (dayNumber < 0)
+    return isReadOnly ? 'Not sown' : `Sowing ${formatDayDistance(-dayNumber)}`;
   return `Sown ${formatter.formatShortDate(batch.sowDate)}`;
 }
 

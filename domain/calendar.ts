@@ -10,7 +10,7 @@ export type CalendarEntry =
   /** An occurrence that will exist once the open task is completed. */
   | ({ kind: 'repeat' } & TaskListItem)
   | { kind: 'window'; batch: Batch; phase: 'start' | 'middle' | 'end' }
-  | { kind: 'transplant'; batch: Batch };
+  | { kind: 'sowing' | 'transplant'; batch: Batch };
 
 export interface CalendarDay {
   date: CalendarDate;
@@ -44,6 +44,7 @@ function addBatchDates(
 ): void {
   const firstDayNumber = calculateDayNumber(batch, monthStart);
   if (firstDayNumber === null) return;
+  days[-firstDayNumber]?.entries.push({ kind: 'sowing', batch });
   if (batch.transplantDays !== null) {
     days[batch.transplantDays - firstDayNumber]?.entries.push({
       kind: 'transplant',

@@ -34,3 +34,14 @@ export function compareStrings(first: string, second: string): number {
   if (first === second) return 0;
   return first < second ? -1 : 1;
 }
+
+/** The fields of `edited` whose value differs from that in `original`. */
+export function pickChangedFields<Fields extends object>(
+  original: Fields,
+  edited: Fields
+): Partial<Fields> {
+  const entries = Object.entries(edited).filter(
+    ([name, value]) => value !== original[name as keyof Fields]
+  );
+  return Object.fromEntries(entries) as Partial<Fields>;
+}

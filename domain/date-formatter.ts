@@ -120,12 +120,16 @@ export class DateFormatter {
     );
   }
 
+  /** Always Gregorian, like the calendar grid and the stored dates. */
   private format(
     dateTime: DateTime,
     options: Intl.DateTimeFormatOptions
   ): string {
-    return dateTime.toLocaleString(options, {
-      locale: this.locale.languageTag,
-    });
+    return dateTime.toLocaleString(
+      { ...options, calendar: 'gregory' },
+      {
+        locale: this.locale.languageTag,
+      }
+    );
   }
 }

@@ -89,3 +89,8 @@ export function getDayStart(date: CalendarDate): Instant {
 export function addLocalDays(instant: Instant, days: number): Instant {
   return parseLocalTime(instant).plus({ days }).toUTC().toISO();
 }
+
+/** Keeps the local time of day. */
+export function moveToDate(instant: Instant, date: CalendarDate): Instant {
+  return toInstant(date, toLocalTime(instant));
+}

@@ -1,5 +1,6 @@
 import type { Batch, CalendarDate } from '@/types/records';
 
+import { getLastDay } from './batch-dates';
 import { addDays, addMonths, countDaysBetween, getMonthStart } from './dates';
 
 const MAX_TICK_COUNT = 6;
@@ -24,11 +25,10 @@ export function calculateMonthAxis(
   );
 
   let lastDayIndex = today ? countDaysBetween(startDate, today) : 0;
-  for (const { sowDate, germEndDays, transplantDays } of batches) {
-    if (sowDate === null) continue;
+  for (const batch of batches) {
+    if (batch.sowDate === null) continue;
     const endIndex =
-      countDaysBetween(startDate, sowDate) +
-      Math.max(germEndDays, transplantDays ?? 0);
+      countDaysBetween(startDate, batch.sowDate) + getLastDay(batch);
     lastDayIndex = Math.max(lastDayIndex, endIndex);
   }
 

@@ -1,12 +1,6 @@
 import type { CalendarDate, Instant, Task } from '@/types/records';
 
-import {
-  addLocalDays,
-  countDaysBetween,
-  toInstant,
-  toLocalDate,
-  toLocalTime,
-} from './dates';
+import { addLocalDays, countDaysBetween, toLocalDate } from './dates';
 
 /** Days from the due date to the first occurrence on or after `date`; 0 when that is the task itself. */
 export function countDaysToOccurrence(
@@ -39,13 +33,4 @@ export function createNextOccurrence(task: Task, id: string): Task | null {
     notificationId: null,
     completedAt: null,
   };
-}
-
-/** Keeps the local time of day. */
-export function moveToDate(instant: Instant, date: CalendarDate): Instant {
-  return toInstant(date, toLocalTime(instant));
-}
-
-export function isOverdue(task: Task, today: CalendarDate): boolean {
-  return task.completedAt === null && toLocalDate(task.dueAt) < today;
 }

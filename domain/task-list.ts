@@ -41,3 +41,7 @@ export function describeRepeat(repeatEveryDays: number | null): string | null {
   if (repeatEveryDays === null) return null;
   return repeatEveryDays === 1 ? 'Daily' : `Every ${repeatEveryDays} days`;
 }
+
+export function isOverdue(task: Task, today: CalendarDate): boolean {
+  return task.completedAt === null && toLocalDate(task.dueAt) < today;
+}

@@ -63,6 +63,15 @@ export function formatRate(ratePct: number | null): string {
   return ratePct === null ? '—' : `${ratePct}%`;
 }
 
+export function describeRate(ratePct: number | null): string {
+  return ratePct === null ? 'Not counted yet' : `${ratePct}% sprouted`;
+}
+
+/** "+3" or "−3". */
+export function formatCountChange(change: number): string {
+  return change < 0 ? `−${-change}` : `+${change}`;
+}
+
 /** "today", "tomorrow", "in 3 days", "yesterday", "3 days ago". */
 export function formatDayDistance(days: number): string {
   if (days === 0) return 'today';

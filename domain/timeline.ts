@@ -6,6 +6,7 @@ import type {
   Task,
 } from '@/types/records';
 
+import { getStartDate } from './batch-dates';
 import { compareStrings, indexById } from './collections';
 import { toLocalDate } from './dates';
 
@@ -40,7 +41,7 @@ export function buildTimeline(
 ): TimelineEntry[] {
   const batchesById = indexById(batches);
   const entries = batches.map((batch): TimelineEntry => {
-    const date = batch.sowDate ?? toLocalDate(batch.createdAt);
+    const date = getStartDate(batch);
     return { kind: 'batch', id: batch.id, date, instant: '', batch };
   });
 

@@ -30,13 +30,13 @@ function describeDeletion({
 
 interface BatchActions {
   toggleArchived: (batch: Batch) => Promise<void>;
-  markDone: (batch: Batch, openTaskCount: number) => Promise<void>;
+  markDone: (batch: Batch) => Promise<void>;
   /** Asks first. `onConfirm` runs before the deletion, so that a screen can leave while it still has its batch. */
   deleteBatch: (batch: Batch, onConfirm?: () => void) => Promise<void>;
 }
 
 export function useBatchActions(): BatchActions {
-  const { batches } = useServices();
+  const { batches, batchQueries } = useServices();
   const showOverlay = useOverlay();
   const requestConfirmation = useConfirmation();
   const runAction = useAction();
@@ -84,12 +84,22 @@ export function useBatchActions(): BatchActions {
       });
     },
 
-    async markDone(batch, openTaskCount) {
+    async markDone(batch) {
+      const openTaskCount =
+        (await batchQueries.getBatchDetail(batch.id))?.openTasks.length ?? 0;
       const deleteOpenTasks =
         openTaskCount > 0 && (await askToDeleteOpenTasks(batch, openTaskCount));
       if (deleteOpenTasks === null) return;
       await batches.markDone(batch.id, { deleteOpenTasks });
-      showToast({ message: `${batch.variety} marked done` });
+      // Undo could not bring deleted tasks back.
+      const undoAction = {
+        label: 'Undo',
+        onPress: () => runAction(() => batches.reopenBatch(batch.id)),
+      };
+      showToast({
+        message: `${batch.variety} marked done`,
+        ...(!deleteOpenTasks && { actions: [undoAction] }),
+      });
     },
 
     async deleteBatch(batch, onConfirm) {

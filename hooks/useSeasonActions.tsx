@@ -80,7 +80,9 @@ export function useSeasonActions(): SeasonActions {
     if (choice === 'keepOpen') await createSeason();
     if (choice !== 'archive') return;
     await seasons.archiveSeason(season.id);
-    showToast({ message: `${season.name} archived` });
+    showToast({
+      message: `${season.name} archived. New batches go into ${(await seasons.getActiveSeason()).name}.`,
+    });
   }
 
   function showSeasonMenu(season: Season): void {

@@ -4,15 +4,15 @@ import type { LabeledAction } from '@/components/ui/Banner';
 import { useFormatter, useServices } from '@/contexts/ServicesContext';
 import { useToast } from '@/contexts/ToastContext';
 import { addDays, toLocalDate } from '@/domain/dates';
-import { isOverdue } from '@/domain/repeats';
+import { isOverdue } from '@/domain/task-list';
 import { abbreviateText } from '@/domain/text';
 import type { TaskCompletion } from '@/services/task.service';
-import type { CalendarDate, Instant, Task } from '@/types/records';
+import type { Batch, CalendarDate, Instant, Task } from '@/types/records';
 
 import { useAction } from './useAction';
 import { useActionSheet } from './useActionSheet';
+import { useConfirmation } from './useConfirmation';
 import { useDatePicker } from './useDatePicker';
-import { useMarkSown } from './useMarkSown';
 
 /** `label` counts from today; `laterLabel` from the due date of a future task. */
 const POSTPONE_OPTIONS = [
@@ -45,14 +45,14 @@ interface TaskActions {
 }
 
 export function useTaskActions(): TaskActions {
-  const { context, tasks, taskQueries } = useServices();
+  const { context, batches, tasks, taskQueries } = useServices();
   const navigation = useNavigation();
   const formatter = useFormatter();
   const { showToast } = useToast();
   const runAction = useAction();
   const showActionSheet = useActionSheet();
   const { pickDate } = useDatePicker();
-  const markSown = useMarkSown();
+  const requestConfirmation = useConfirmation();
 
   function createAction(
     label: string,
@@ -61,9 +61,29 @@ export function useTaskActions(): TaskActions {
     return { label, onPress: () => runAction(action) };
   }
 
+  // A dialog, because the next tick would replace a toast and leave the batch planned.
+  function confirmSowing({ variety }: Batch): Promise<boolean> {
+    return requestConfirmation({
+      icon: 'arrow-down',
+      title: `Did you sow ${variety}?`,
+      message: 'Its window and transplant date count from the day you sow it.',
+      confirmLabel: 'Sown today',
+      cancelLabel: 'Not yet',
+    });
+  }
+
   async function announceCompletion(completion: TaskCompletion): Promise<void> {
     const { task, nextTask } = completion;
     const batch = (await taskQueries.getTaskDetail(task.id))?.batch;
+    if (
+      batch?.sowDate === null &&
+      batch.status !== 'done' &&
+      (await confirmSowing(batch))
+    ) {
+      await batches.markSownToday(batch.id);
+      showToast({ message: `${batch.variety} sown today` });
+      return;
+    }
     const actions: LabeledAction[] = [];
     if (nextTask && isOverdue(nextTask, context.getToday())) {
       actions.push(
@@ -71,9 +91,6 @@ export function useTaskActions(): TaskActions {
           tasks.skipMissedOccurrences(nextTask.id)
         )
       );
-    }
-    if (batch?.sowDate === null && batch.status !== 'done') {
-      actions.push(createAction('Sown today', () => markSown(batch)));
     }
     if (batch && task.type === 'observation') {
       actions.push({

@@ -115,6 +115,7 @@ export function createNotificationScheduler(): NotificationScheduler {
       return scheduleReminder(reminder);
     },
     cancel: Notifications.cancelScheduledNotificationAsync,
+    dismiss: Notifications.dismissNotificationAsync,
     dismissAll: Notifications.dismissAllNotificationsAsync,
     subscribeToResponses,
   };

@@ -1,3 +1,4 @@
+import { getStartDate } from '@/domain/batch-dates';
 import { compareStrings } from '@/domain/collections';
 import { sortSeasonsNewestFirst } from '@/domain/seasons';
 import { createSuggestions, type Suggestion } from '@/domain/suggestions';
@@ -21,12 +22,10 @@ export class BatchHistoryService {
   constructor(private readonly context: ServiceContext) {}
 
   async getBatchHistory(): Promise<BatchHistory> {
-    const getSortDate = (batch: Batch): string =>
-      batch.sowDate ?? batch.createdAt.slice(0, 10);
     const batches = (await this.context.repository.findBatches())
       .reverse()
       .sort((first, second) =>
-        compareStrings(getSortDate(second), getSortDate(first))
+        compareStrings(getStartDate(second), getStartDate(first))
       );
     const listSuggestions = (field: SuggestedField): Suggestion[] =>
       createSuggestions(batches.map(batch => batch[field]));

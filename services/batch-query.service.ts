@@ -1,6 +1,11 @@
+import { isSownBy } from '@/domain/batch-dates';
 import { compareBatchListItems, type BatchListItem } from '@/domain/batch-list';
 import { summarizeBatch, type BatchSummary } from '@/domain/batch-summary';
 import { groupBy, listIds } from '@/domain/collections';
+import {
+  groupBatchesByLocation,
+  type LocationGroup,
+} from '@/domain/location-groups';
 import type { Batch, Observation, Season, Task } from '@/types/records';
 
 import { loadBatchSummaries } from './batch-summaries';
@@ -43,27 +48,9 @@ export class BatchQueryService {
     const batches = seasonBatches.filter(
       batch => includeArchived || !batch.archived
     );
-    const openTasks = await repository.findTasks({
-      seasonIds: listIds(listOpenSeasons(listedSeasons)),
-      isOpen: true,
-    });
-    const tasksByBatchId = groupBy(openTasks, task => task.batchId);
-    const summaries = await loadBatchSummaries(this.context, seasons, batches);
-    const photoObservations = await repository.findObservationPerBatch('last', {
-      batchIds: listIds(batches),
-      hasPhoto: true,
-    });
-    const photoPathsByBatchId = new Map(
-      photoObservations.map(item => [item.batchId, item.photoPath])
-    );
-    const items = summaries.map(summary => ({
-      ...summary,
-      earliestOpenTask: tasksByBatchId.get(summary.batch.id)?.[0] ?? null,
-      latestPhotoPath: photoPathsByBatchId.get(summary.batch.id) ?? null,
-    }));
     return {
       activeSeason,
-      items: items.sort(compareBatchListItems),
+      items: await this.loadListItems(listedSeasons, batches),
       hasAnyBatch: await repository.hasBatches(),
     };
   }
@@ -94,12 +81,53 @@ export class BatchQueryService {
     };
   }
 
-  /** The batches that a task can be linked to: unfinished ones first, newest first. */
-  async listLinkableBatches(): Promise<Batch[]> {
-    const { batches } = await loadOpenSeasonScope(this.context.repository);
-    const getRank = (batch: Batch): number => Number(batch.status === 'done');
-    return batches
-      .reverse()
-      .sort((first, second) => getRank(first) - getRank(second));
+  /** The batches that a task can be linked to. */
+  async listLinkableBatches(): Promise<BatchListItem[]> {
+    const { seasons, batches } = await loadOpenSeasonScope(
+      this.context.repository
+    );
+    return this.loadListItems(seasons, batches);
+  }
+
+  /** Every unfinished batch sown on or before today, with its count as of now. */
+  async listCountableBatches(): Promise<LocationGroup[]> {
+    const { context } = this;
+    const today = context.getToday();
+    const { seasons, unfinishedBatches } = await loadOpenSeasonScope(
+      context.repository
+    );
+    const batches = unfinishedBatches.filter(batch => isSownBy(batch, today));
+    return groupBatchesByLocation(
+      await loadBatchSummaries(context, seasons, batches, {
+        observedUntil: context.getNow(),
+      })
+    );
+  }
+
+  private async loadListItems(
+    seasons: readonly Season[],
+    batches: readonly Batch[]
+  ): Promise<BatchListItem[]> {
+    const { repository } = this.context;
+    const summaries = await loadBatchSummaries(this.context, seasons, batches);
+    const openTasks = await repository.findTasks({
+      seasonIds: listIds(listOpenSeasons(seasons)),
+      isOpen: true,
+    });
+    const photoObservations = await repository.findObservationPerBatch('last', {
+      batchIds: listIds(batches),
+      hasPhoto: true,
+    });
+    const tasksByBatchId = groupBy(openTasks, task => task.batchId);
+    const photoPathsByBatchId = new Map(
+      photoObservations.map(item => [item.batchId, item.photoPath])
+    );
+    return summaries
+      .map(summary => ({
+        ...summary,
+        earliestOpenTask: tasksByBatchId.get(summary.batch.id)?.[0] ?? null,
+        latestPhotoPath: photoPathsByBatchId.get(summary.batch.id) ?? null,
+      }))
+      .sort(compareBatchListItems);
   }
 }

@@ -1,6 +1,7 @@
 import { summarizeBatches, type BatchSummary } from '@/domain/batch-summary';
 import { listIds } from '@/domain/collections';
 import type { Batch, Season } from '@/types/records';
+import type { ObservationFilter } from '@/types/repository';
 
 import type { ServiceContext } from './service-context';
 
@@ -8,13 +9,18 @@ import type { ServiceContext } from './service-context';
 export async function loadBatchSummaries(
   context: ServiceContext,
   seasons: readonly Season[],
-  batches: readonly Batch[]
+  batches: readonly Batch[],
+  filter: Pick<ObservationFilter, 'observedUntil'> = {}
 ): Promise<BatchSummary[]> {
   const { repository } = context;
   const batchIds = listIds(batches);
   const observationLists = await Promise.all([
-    repository.findObservationPerBatch('last', { batchIds }),
-    repository.findObservationPerBatch('first', { batchIds, hasSprouts: true }),
+    repository.findObservationPerBatch('last', { ...filter, batchIds }),
+    repository.findObservationPerBatch('first', {
+      ...filter,
+      batchIds,
+      hasSprouts: true,
+    }),
   ]);
   return summarizeBatches(
     { seasons, batches, observations: observationLists.flat() },

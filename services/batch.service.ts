@@ -9,7 +9,8 @@ import { formatCount } from '@/domain/text';
 import type { Batch, CalendarDate, Task } from '@/types/records';
 
 import { RuleError } from './errors';
-import { deleteUnusedFiles, listPhotoPaths } from './file-cleanup';
+import { deleteUnusedFiles } from './file-cleanup';
+import { listPhotoPaths } from './photo-paths';
 import { getActiveSeason, loadBatch, loadWritableBatch } from './record-lookup';
 import type { ReminderService } from './reminder.service';
 import type { ServiceContext } from './service-context';
@@ -41,7 +42,7 @@ export class BatchService {
 
   /**
    * Creates one batch per date, from `input.sowDate` or today. A future one is
-   * planned, with a Sow task in place of a sow date.
+   * planned, with a Sow task in place of a sow date and a next step.
    */
   createSuccession(
     input: BatchInput,
@@ -60,7 +61,9 @@ export class BatchService {
       )) {
         const isSown = input.sowDate !== null && date <= today;
         const batch = this.buildBatch(
-          { ...input, sowDate: isSown ? date : null },
+          isSown
+            ? { ...input, sowDate: date }
+            : { ...input, sowDate: null, nextStep: '' },
           season.id
         );
         batches.push(batch);

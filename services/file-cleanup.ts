@@ -1,13 +1,4 @@
 import type { FileStore, StorageDirectory } from '@/types/files';
-import type { Observation } from '@/types/records';
-
-export function createPhotoPath(id: string): string {
-  return `photos/${id}.jpg`;
-}
-
-export function listPhotoPaths(observations: readonly Observation[]): string[] {
-  return observations.flatMap(observation => observation.photoPath ?? []);
-}
 
 /**
  * For files that no row refers to. Never rejects: a file that cannot be

@@ -7,11 +7,8 @@ import { observationSchema } from '@/domain/schemas/records';
 import type { Batch, Observation } from '@/types/records';
 
 import { RuleError } from './errors';
-import {
-  createPhotoPath,
-  deleteUnusedFiles,
-  listPhotoPaths,
-} from './file-cleanup';
+import { deleteUnusedFiles } from './file-cleanup';
+import { createPhotoPath, listPhotoPaths } from './photo-paths';
 import {
   loadObservation,
   loadWritableBatch,

@@ -79,7 +79,7 @@ export class SeasonQueryService {
     const batches = await repository.findBatches({
       seasonIds: listIds(seasons),
     });
-    const sownBatches = [
+    const matchingBatches = [
       ...groupByFoldedText(batches, batch => batch.variety).values(),
     ]
       .filter(group => group.some(batch => batch.seasonId === seasonId))
@@ -87,7 +87,7 @@ export class SeasonQueryService {
     const summaries = await loadBatchSummaries(
       this.context,
       seasons,
-      sownBatches
+      matchingBatches
     );
     return [...groupByFoldedText(summaries, ({ batch }) => batch.variety)]
       .sort(([firstKey], [secondKey]) => compareStrings(firstKey, secondKey))

@@ -46,6 +46,10 @@ export class SeasonService {
     private readonly reminders: ReminderService
   ) {}
 
+  async getActiveSeason(): Promise<Season> {
+    return getActiveSeason(await this.context.repository.findSeasons());
+  }
+
   async suggestSeasonName(): Promise<string> {
     return generateSeasonName(
       await this.context.repository.findSeasons(),

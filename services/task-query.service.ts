@@ -1,6 +1,6 @@
 import { buildCalendarMonth, type CalendarDay } from '@/domain/calendar';
 import { addMonths, getDayStart } from '@/domain/dates';
-import { isOverdue } from '@/domain/repeats';
+import { isOverdue } from '@/domain/task-list';
 import { attachBatches, type TaskListItem } from '@/domain/task-list';
 import type { CalendarDate } from '@/types/records';
 

@@ -1,8 +1,7 @@
-import { addDays } from '@/domain/dates';
+import { addDays, moveToDate } from '@/domain/dates';
 import {
   calculateFirstDueAtFrom,
   createNextOccurrence,
-  moveToDate,
 } from '@/domain/repeats';
 import { taskSchema } from '@/domain/schemas/records';
 import type { TaskInput } from '@/domain/schemas/task-form';
@@ -92,6 +91,7 @@ export class TaskService {
       await repository.commitChanges({
         upserts: { tasks: nextTask ? [task, nextTask] : [task] },
       });
+      await this.dismissReminder(task);
       return { task, nextTask };
     });
   }
@@ -122,8 +122,9 @@ export class TaskService {
   deleteTask(taskId: string): Promise<void> {
     const { repository } = this.context;
     return this.reminders.runWriteAndReconcile(async () => {
-      await loadWritableTask(repository, taskId);
+      const task = await loadWritableTask(repository, taskId);
       await repository.commitChanges({ deletes: { tasks: [taskId] } });
+      await this.dismissReminder(task);
     });
   }
 
@@ -162,8 +163,21 @@ export class TaskService {
   ): Promise<Task> {
     return this.reminders.runWriteAndReconcile(async () => {
       const task = await loadWritableTask(this.context.repository, taskId);
-      return this.commitTask({ ...task, ...getChanges(task) });
+      const changedTask = await this.commitTask({
+        ...task,
+        ...getChanges(task),
+      });
+      if (changedTask.dueAt !== task.dueAt) await this.dismissReminder(task);
+      return changedTask;
     });
+  }
+
+  /** Removes a delivered notification whose buttons would no longer act. Never rejects, since the write has committed. */
+  private async dismissReminder(task: Task): Promise<void> {
+    if (!task.reminderOn) return;
+    await this.context.platform.notifications
+      .dismiss(task.id)
+      .catch(() => undefined);
   }
 
   /** A task with a batch takes the batch's season. */

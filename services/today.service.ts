@@ -2,13 +2,13 @@ import {
   calculateDayNumber,
   countDaysToTransplant,
   isInWindow,
+  isSownBy,
 } from '@/domain/batch-dates';
 import type { BatchSummary } from '@/domain/batch-summary';
-import { addDays, getDayStart } from '@/domain/dates';
+import { addDays, getDayStart, toLocalDate } from '@/domain/dates';
 import type { TaskListItem } from '@/domain/task-list';
-import { groupTraysByLocation, type TrayGroup } from '@/domain/trays';
 import { findUpcomingEvent, type UpcomingEvent } from '@/domain/upcoming-event';
-import type { Batch, CalendarDate, Instant } from '@/types/records';
+import type { Batch, Instant } from '@/types/records';
 
 import { loadBatchSummaries } from './batch-summaries';
 import {
@@ -25,18 +25,16 @@ export interface TodayOverview {
   /** Whether an open season has an unarchived batch. */
   hasCurrentBatch: boolean;
   hasAnyBatch: boolean;
-  hasTrays: boolean;
+  hasCountableBatch: boolean;
   /** Overdue and due today, oldest first. */
   dueTasks: TaskListItem[];
+  /** Those whose sow date, set on an earlier day, is today. */
+  sowingBatches: BatchSummary[];
   windowBatches: BatchSummary[];
   /** Missed targets first. */
   transplantBatches: BatchSummary[];
-  /** Set only when the three lists are empty. */
+  /** Set only when the four lists are empty. */
   upcomingEvent: UpcomingEvent | null;
-}
-
-function isSownBy(batch: Batch, date: CalendarDate): boolean {
-  return batch.sowDate !== null && batch.sowDate <= date;
 }
 
 export class TodayService {
@@ -59,16 +57,19 @@ export class TodayService {
       Infinity;
     const isTransplantDue = (batch: Batch): boolean =>
       countDaysLeft(batch) <= TRANSPLANT_NOTICE_DAYS;
+    const isSowingDue = (batch: Batch): boolean =>
+      batch.sowDate === today && toLocalDate(batch.updatedAt) < today;
     const summaries = await loadBatchSummaries(
       this.context,
       scope.seasons,
       scope.unfinishedBatches.filter(
-        batch => isWindowOpen(batch) || isTransplantDue(batch)
+        batch =>
+          isSowingDue(batch) || isWindowOpen(batch) || isTransplantDue(batch)
       )
     );
 
-    const isQuiet = dueTasks.length === 0 && summaries.length === 0;
-    const [nextTask] = isQuiet
+    const isEmpty = dueTasks.length === 0 && summaries.length === 0;
+    const [nextTask] = isEmpty
       ? await findVisibleTasks(repository, scope.seasons, {
           isOpen: true,
           dueFrom: dayEnd,
@@ -78,8 +79,11 @@ export class TodayService {
     return {
       hasCurrentBatch: scope.batches.length > 0,
       hasAnyBatch: await repository.hasBatches(),
-      hasTrays: scope.unfinishedBatches.some(batch => isSownBy(batch, today)),
+      hasCountableBatch: scope.unfinishedBatches.some(batch =>
+        isSownBy(batch, today)
+      ),
       dueTasks,
+      sowingBatches: summaries.filter(({ batch }) => isSowingDue(batch)),
       windowBatches: summaries.filter(({ batch }) => isWindowOpen(batch)),
       transplantBatches: summaries
         .filter(({ batch }) => isTransplantDue(batch))
@@ -87,7 +91,7 @@ export class TodayService {
           (first, second) =>
             countDaysLeft(first.batch) - countDaysLeft(second.batch)
         ),
-      upcomingEvent: isQuiet
+      upcomingEvent: isEmpty
         ? findUpcomingEvent(nextTask, scope.unfinishedBatches, today)
         : null,
     };
@@ -101,18 +105,6 @@ export class TodayService {
       dueBefore: this.getDayEnd(),
     });
     return tasks.length;
-  }
-
-  /** Every unfinished batch sown on or before today. */
-  async listTrayGroups(): Promise<TrayGroup[]> {
-    const today = this.context.getToday();
-    const { seasons, unfinishedBatches } = await loadOpenSeasonScope(
-      this.context.repository
-    );
-    const batches = unfinishedBatches.filter(batch => isSownBy(batch, today));
-    return groupTraysByLocation(
-      await loadBatchSummaries(this.context, seasons, batches)
-    );
   }
 
   private getDayEnd(): Instant {

@@ -32,7 +32,8 @@ export interface NotificationScheduler {
    */
   schedule(reminder: Reminder): Promise<string>;
   cancel(notificationId: string): Promise<void>;
-  /** Removes delivered notifications from the notification centre. */
+  /** Removes the task's delivered notification, if any, from the notification centre. */
+  dismiss(taskId: string): Promise<void>;
   dismissAll(): Promise<void>;
   /**
    * Also delivers the response that launched the app. A response can arrive

@@ -22,13 +22,15 @@ export interface ObservationFilter {
   batchIds?: readonly string[];
   hasSprouts?: true;
   hasPhoto?: true;
+  /** Inclusive. */
+  observedUntil?: Instant;
 }
 
 export interface TaskFilter {
   ids?: readonly string[];
   seasonIds?: readonly string[];
   batchIds?: readonly string[];
-  isOpen?: boolean;
+  isOpen?: true;
   hasReminder?: true;
   hasNotificationId?: true;
   excludeArchivedBatches?: true;

@@ -31,7 +31,8 @@ export function StackNavigator(): ReactElement {
     animation: NonNullable<StackNavigationOptions['animation']>
   ): StackNavigationOptions {
     return {
-      animation: isMotionReduced ? 'none' : animation,
+      // 'none' would also turn off the iOS back swipe.
+      animation: isMotionReduced ? 'fade' : animation,
       headerShown: false,
       cardStyle: styles.card,
     };
@@ -60,7 +61,11 @@ export function StackNavigator(): ReactElement {
           gestureEnabled: false,
         }}
       >
-        <Stack.Screen name="BatchEditor" component={BatchEditorScreen} />
+        <Stack.Screen
+          name="BatchEditor"
+          component={BatchEditorScreen}
+          getId={({ params }) => JSON.stringify(params ?? {})}
+        />
         <Stack.Screen
           name="ObservationEditor"
           component={ObservationEditorScreen}
@@ -73,7 +78,7 @@ export function StackNavigator(): ReactElement {
         <Stack.Screen
           name="TaskEditor"
           component={TaskEditorScreen}
-          getId={({ params }) => params?.taskId ?? 'new'}
+          getId={({ params }) => params?.taskId ?? params?.batchId ?? 'new'}
         />
         <Stack.Screen
           name="StarterOffsetEditor"

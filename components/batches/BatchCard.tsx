@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PhaseBar } from '@/components/charts/PhaseBar';
-import { describeRate, RateRing } from '@/components/charts/RateRing';
+import { RateRing } from '@/components/charts/RateRing';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -10,10 +10,16 @@ import { Pill } from '@/components/ui/Pill';
 import { Column, Row } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/contexts/ServicesContext';
+import { getLastDay } from '@/domain/batch-dates';
 import type { BatchListItem } from '@/domain/batch-list';
 import { describeNextStep, describeSowing } from '@/domain/batch-text';
 import { formatSeasonTitle } from '@/domain/seasons';
-import { abbreviateText, joinDetails, preventLineBreaks } from '@/domain/text';
+import {
+  describeRate,
+  abbreviateText,
+  joinDetails,
+  preventLineBreaks,
+} from '@/domain/text';
 import { SPACING } from '@/theme/layout';
 
 import { BatchThumbnail } from './BatchThumbnail';
@@ -42,7 +48,7 @@ export function BatchCard({ item, onPress }: BatchCardProps): ReactElement {
     batch.archived && 'Archived',
     !season.isActive && formatSeasonTitle(season)
   );
-  const lastDay = Math.max(batch.germEndDays, batch.transplantDays ?? 0);
+  const lastDay = getLastDay(batch);
   const label = [
     batch.variety,
     origin,
@@ -108,5 +114,5 @@ export function BatchCard({ item, onPress }: BatchCardProps): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
   phaseBar: { paddingRight: SPACING.xs },
-  nextStep: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: 6 },
+  nextStep: { flexGrow: 1, maxWidth: '100%', flexBasis: 140, gap: 6 },
 });

@@ -80,5 +80,5 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: RADIUS.dialog,
     backgroundColor: colors.heroSurface,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  text: { flexGrow: 1, maxWidth: '100%', flexBasis: 140 },
 }));

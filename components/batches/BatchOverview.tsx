@@ -65,7 +65,7 @@ export function BatchOverview({
                   key={task.id}
                   item={{ task, batch: null }}
                   isReadOnly={isReadOnly}
-                  showsDate
+                  hasDate
                   onPress={() =>
                     navigation.navigate('TaskEditor', { taskId: task.id })
                   }

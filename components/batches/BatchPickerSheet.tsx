@@ -7,13 +7,16 @@ import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { useFormatter } from '@/contexts/ServicesContext';
+import type { BatchListItem } from '@/domain/batch-list';
+import { describeSowing } from '@/domain/batch-text';
+import { toLocalDate } from '@/domain/dates';
 import { joinDetails } from '@/domain/text';
 import { useBatchSearch } from '@/hooks/useBatchSearch';
 import { SPACING } from '@/theme/layout';
 import type { Batch } from '@/types/records';
 
 interface BatchPickerSheetProps {
-  items: readonly { batch: Batch }[];
+  items: readonly BatchListItem[];
   onClose: (batch: Batch | null) => void;
 }
 
@@ -24,6 +27,20 @@ export function BatchPickerSheet({
   const formatter = useFormatter();
   const [searchText, setSearchText] = useState('');
   const result = useBatchSearch(items, searchText);
+
+  function describeBatch(item: BatchListItem): string {
+    const { batch, status, earliestOpenTask } = item;
+    // The planned batches of a succession differ only in their task.
+    const plannedTask = status === 'planned' ? earliestOpenTask : null;
+    return joinDetails(
+      batch.location,
+      plannedTask
+        ? `Planned for ${formatter.formatShortDate(toLocalDate(plannedTask.dueAt))}`
+        : describeSowing(item, formatter),
+      status === 'done' && 'Done'
+    );
+  }
+
   return (
     <BottomSheet
       title="Choose a batch"
@@ -44,17 +61,11 @@ export function BatchPickerSheet({
               : 'No batch matches your search.'}
           </AppText>
         }
-        renderItem={({ item: { batch } }) => (
+        renderItem={({ item }) => (
           <ListRow
-            title={batch.variety}
-            detail={joinDetails(
-              batch.location,
-              batch.sowDate
-                ? `Sown ${formatter.formatShortDate(batch.sowDate)}`
-                : 'Not sown yet',
-              batch.status === 'done' && 'Done'
-            )}
-            onPress={() => onClose(batch)}
+            title={item.batch.variety}
+            detail={describeBatch(item)}
+            onPress={() => onClose(item.batch)}
           />
         )}
       />

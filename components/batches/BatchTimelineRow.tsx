@@ -13,7 +13,7 @@ import { Column } from '@/components/ui/Stack';
 import { useFormatter } from '@/contexts/ServicesContext';
 import { calculateDayNumber } from '@/domain/batch-dates';
 import type { BatchSummary } from '@/domain/batch-summary';
-import { formatCount, formatInteger } from '@/domain/text';
+import { formatCount, formatCountChange, formatInteger } from '@/domain/text';
 import type { TimelineEntry } from '@/domain/timeline';
 import { SPACING } from '@/theme/layout';
 
@@ -84,14 +84,13 @@ function EntryContent({
   }
 
   const { observation, countChange } = entry;
-  const changeText = countChange > 0 ? `+${countChange}` : `−${-countChange}`;
   return (
     <ListRow
       title={`${formatInteger(observation.sproutedCount)} sprouted`}
       titleBadge={
         countChange !== 0 && (
           <Pill
-            label={changeText}
+            label={formatCountChange(countChange)}
             tone={countChange > 0 ? 'success' : 'danger'}
           />
         )

@@ -9,22 +9,30 @@ import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
 import { useFormatter, useToday } from '@/contexts/ServicesContext';
 import { calculateBatchDates, calculateSowDate } from '@/domain/batch-dates';
-import { addDays } from '@/domain/dates';
+import { addDays, countDaysBetween } from '@/domain/dates';
 import type { BatchFormValues } from '@/domain/schemas/batch-form';
 import {
   offsetsFormSchema,
   offsetsFormShape,
 } from '@/domain/schemas/offsets-form';
 import { useDatePicker } from '@/hooks/useDatePicker';
+import type { CalendarDate } from '@/types/records';
 
 import { StarterOffsetButton } from './StarterOffsetButton';
 
+interface BatchTimingFieldsProps {
+  /** For a batch that is already sown, a new transplant date changes the days and not the sow date. */
+  isSown: boolean;
+}
+
 /** The sow date, the offsets and a live preview of the dates that they give. */
-export function BatchTimingFields(): ReactElement {
+export function BatchTimingFields({
+  isSown,
+}: BatchTimingFieldsProps): ReactElement {
   const formatter = useFormatter();
   const today = useToday();
   const { pickDate } = useDatePicker();
-  const { control, setError } = useFormContext<BatchFormValues>();
+  const { control, setError, setValue } = useFormContext<BatchFormValues>();
   const {
     field: { value: sowDate, onChange: setSowDate },
     fieldState,
@@ -56,7 +64,16 @@ export function BatchTimingFields(): ReactElement {
     if (date) setSowDate(date);
   }
 
-  async function changeTransplantDate(): Promise<void> {
+  async function moveTransplantDate(startDate: CalendarDate): Promise<void> {
+    const date = await pickDate('Transplant date', transplantDate ?? today);
+    if (date)
+      setValue('transplantDays', String(countDaysBetween(startDate, date)), {
+        shouldDirty: true,
+        shouldValidate: true,
+      });
+  }
+
+  async function deriveSowDate(): Promise<void> {
     if (transplantDays === null) {
       setError(
         'transplantDays',
@@ -110,10 +127,14 @@ export function BatchTimingFields(): ReactElement {
           detail="Transplant date"
           accessory={
             <Button
-              label="Plan backwards"
               variant="secondary"
               isSmall
-              onPress={changeTransplantDate}
+              {...(isSown && sowDate
+                ? {
+                    label: 'Change date',
+                    onPress: () => moveTransplantDate(sowDate),
+                  }
+                : { label: 'Plan backwards', onPress: deriveSowDate })}
             />
           }
         />

@@ -58,7 +58,7 @@ export function GerminationCard({
           observations,
           item => (item.sproutedCount * 100) / batch.seedQuantity
         )}
-        startsAtOrigin
+        hasOriginPoint
         maximumValue={100}
         valueStep={50}
         formatValue={formatRate}

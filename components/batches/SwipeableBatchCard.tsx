@@ -32,8 +32,16 @@ export const SwipeableBatchCard = memo(function SwipeableBatchCard({
   const [isOpen, setIsOpen] = useRecyclingState(false, [item.batch.id]);
   const { batch } = item;
 
-  // The list recycles this view for other batches.
-  useEffect(() => swipeable.current?.reset(), [batch.id]);
+  // The list recycles this view for other batches. Only close() turns off the
+  // gesture that takes taps from an open row.
+  useEffect(() => {
+    if (!isOpen) return undefined;
+    const methods = swipeable.current;
+    return () => {
+      methods?.reset();
+      methods?.close();
+    };
+  }, [isOpen]);
 
   function renderAction(
     label: string,

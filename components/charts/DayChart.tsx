@@ -27,7 +27,7 @@ interface DayChartProps {
   summary: string;
   points: readonly DayPoint[];
   /** Whether the line starts from zero on day 0. */
-  startsAtOrigin?: boolean;
+  hasOriginPoint?: boolean;
   maximumValue: number;
   valueStep: number;
   formatValue: (value: number) => string;
@@ -38,7 +38,7 @@ interface DayChartProps {
 export function DayChart({
   summary,
   points,
-  startsAtOrigin = false,
+  hasOriginPoint = false,
   maximumValue,
   valueStep,
   formatValue,
@@ -53,7 +53,7 @@ export function DayChart({
   const toY = (value: number): number =>
     MARGIN.top +
     (1 - value / maximumValue) * (HEIGHT - MARGIN.top - MARGIN.bottom);
-  const linePoints = startsAtOrigin
+  const linePoints = hasOriginPoint
     ? [{ day: 0, value: 0 }, ...points]
     : points;
   const markedPoints =

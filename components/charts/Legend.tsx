@@ -5,12 +5,14 @@ import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Stack';
 import { createStyleHook } from '@/contexts/ThemeContext';
 
-export type MarkKind = 'task' | 'repeat' | 'window' | 'transplant' | 'today';
+export type MarkKind =
+  'task' | 'repeat' | 'sowing' | 'window' | 'transplant' | 'today';
 
 export const MARK_LABELS: Record<MarkKind, string> = {
   task: 'Task',
   repeat: 'Repeat',
-  window: 'Sprout window',
+  sowing: 'Sowing',
+  window: 'Window',
   transplant: 'Transplant',
   today: 'Today',
 };
@@ -55,6 +57,7 @@ const useMarkStyles = createStyleHook(colors => ({
     borderWidth: 1.25,
     borderColor: colors.primary,
   },
+  sowing: { width: 6, height: 6, backgroundColor: colors.borderStrong },
   window: {
     width: 10,
     height: 4,

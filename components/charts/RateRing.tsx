@@ -9,7 +9,7 @@ import Svg, { Circle, type CircleProps } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/AppText';
 import { useColors } from '@/contexts/ThemeContext';
-import { formatRate } from '@/domain/text';
+import { describeRate, formatRate } from '@/domain/text';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
@@ -31,10 +31,6 @@ const STYLES = {
     variant: 'value',
   },
 } as const;
-
-export function describeRate(ratePct: number | null): string {
-  return ratePct === null ? 'Not counted yet' : `${ratePct}% sprouted`;
-}
 
 interface RateRingProps {
   ratePct: number | null;

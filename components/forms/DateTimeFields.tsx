@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { useFormatter } from '@/contexts/ServicesContext';
-import { toInstant, toLocalDate, toLocalTime } from '@/domain/dates';
-import { moveToDate } from '@/domain/repeats';
+import {
+  toInstant,
+  toLocalDate,
+  toLocalTime,
+  moveToDate,
+} from '@/domain/dates';
 import { useDatePicker } from '@/hooks/useDatePicker';
 import type { Instant } from '@/types/records';
 

@@ -2,17 +2,19 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 export function FieldError({
   message,
 }: {
   message: string | undefined;
 }): ReactElement | null {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <AppText
       role="alert"
-      aria-live="polite"
+
       variant="caption"
       color="dangerText"
     >

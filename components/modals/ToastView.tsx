@@ -93,7 +93,7 @@ const useStyles = createStyleHook(colors => ({
   },
   message: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     flexBasis: 190,
     minHeight: 52,
     flexDirection: 'row',

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface LowerCountNoteProps {
   count: number | undefined;
@@ -11,15 +12,16 @@ export function LowerCountNote({
   count,
   previousCount,
 }: LowerCountNoteProps): ReactElement | null {
-  if (
-    count === undefined ||
-    previousCount === undefined ||
-    count >= previousCount
-  )
-    return null;
+  const isLower =
+    count !== undefined && previousCount !== undefined && count < previousCount;
+  const message = isLower
+    ? `You counted ${previousCount} before, so the rate will drop.`
+    : undefined;
+  useAnnouncement(message);
+  if (!message) return null;
   return (
-    <AppText aria-live="polite" variant="caption" color="germinationText">
-      {`You counted ${previousCount} before, so the rate will drop.`}
+    <AppText variant="caption" color="germinationText">
+      {message}
     </AppText>
   );
 }

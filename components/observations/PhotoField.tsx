@@ -35,9 +35,15 @@ const DENIAL_MESSAGES: Record<PhotoSource, string> = {
 interface PhotoFieldProps {
   batchId: string;
   observationId: string | null;
+  isPicking: boolean;
+  onPickingChange: (isPicking: boolean) => void;
 }
 
-export function PhotoField(draftIds: PhotoFieldProps): ReactElement {
+export function PhotoField({
+  isPicking,
+  onPickingChange,
+  ...draftIds
+}: PhotoFieldProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const platform = usePlatform();
@@ -47,12 +53,12 @@ export function PhotoField(draftIds: PhotoFieldProps): ReactElement {
   const {
     field: { value: photoPath, onChange: setPhotoPath },
   } = useController({ control, name: 'photoPath' });
-  const [isPicking, setIsPicking] = useState(false);
+
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
   const [errorMessage, setErrorMessage] = useState<string>();
 
   async function pickPhoto(source: PhotoSource): Promise<void> {
-    setIsPicking(true);
+    onPickingChange(true);
     setErrorMessage(undefined);
     try {
       const result = await observationDrafts.pickPhoto(source, {
@@ -64,7 +70,7 @@ export function PhotoField(draftIds: PhotoFieldProps): ReactElement {
     } catch (error) {
       setErrorMessage(getUserMessage(error));
     }
-    setIsPicking(false);
+    onPickingChange(false);
   }
 
   function renderContent(): ReactElement {
@@ -72,7 +78,8 @@ export function PhotoField(draftIds: PhotoFieldProps): ReactElement {
       return (
         <View style={styles.tile}>
           <ActivityIndicator
-            aria-label="Preparing photo"
+            accessible
+            accessibilityLabel="Preparing photo"
             color={colors.primary}
           />
         </View>

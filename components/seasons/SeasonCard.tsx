@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { describeRate, RateRing } from '@/components/charts/RateRing';
+import { RateRing } from '@/components/charts/RateRing';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -10,7 +10,12 @@ import { Pill, type PillProps } from '@/components/ui/Pill';
 import { Column, Row } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/contexts/ServicesContext';
-import { formatBatchCount, formatCount, joinDetails } from '@/domain/text';
+import {
+  describeRate,
+  formatBatchCount,
+  formatCount,
+  joinDetails,
+} from '@/domain/text';
 import { useSeasonActions } from '@/hooks/useSeasonActions';
 import type { SeasonReport } from '@/services/season-query.service';
 import { SPACING } from '@/theme/layout';

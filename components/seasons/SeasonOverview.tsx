@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { Legend } from '@/components/charts/Legend';
 import { PhaseBar } from '@/components/charts/PhaseBar';
-import { describeRate } from '@/components/charts/RateRing';
 import { AppText } from '@/components/ui/AppText';
 import { CardSegment } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Stack';
@@ -16,7 +15,7 @@ import type { BatchSummary } from '@/domain/batch-summary';
 import { describeSowing } from '@/domain/batch-text';
 import { countDaysBetween, getYear } from '@/domain/dates';
 import { calculateMonthAxis, type MonthAxis } from '@/domain/month-axis';
-import { formatRate } from '@/domain/text';
+import { describeRate, formatRate } from '@/domain/text';
 import type { SeasonReport } from '@/services/season-query.service';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
 import type { CalendarDate } from '@/types/records';
@@ -83,9 +82,12 @@ function MonthLabels({ axis }: { axis: MonthAxis }): ReactElement {
   const styles = useStyles();
   const formatter = useFormatter();
   const years = axis.ticks.map(tick => getYear(tick.date));
-  const spansYears = new Set(years).size > 1;
+  const hasSeveralYears = new Set(years).size > 1;
   return (
-    <View aria-hidden style={[styles.axis, spansYears && styles.axisWithYears]}>
+    <View
+      aria-hidden
+      style={[styles.axis, hasSeveralYears && styles.axisWithYears]}
+    >
       {axis.ticks.map(({ date, dayIndex }, index) => (
         <View
           key={date}
@@ -102,7 +104,7 @@ function MonthLabels({ axis }: { axis: MonthAxis }): ReactElement {
           >
             {formatter.formatMonth(date)}
           </AppText>
-          {spansYears && years[index] !== years[index - 1] && (
+          {hasSeveralYears && years[index] !== years[index - 1] && (
             <AppText
               variant="small"
               color="textSecondary"

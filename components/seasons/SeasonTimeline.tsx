@@ -10,27 +10,30 @@ import { ListRow } from '@/components/ui/ListRow';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { SectionedList } from '@/components/ui/SectionedList';
 import { useFormatter, useToday } from '@/contexts/ServicesContext';
+import { isSownBy } from '@/domain/batch-dates';
 import { groupBy } from '@/domain/collections';
 import { getMonthStart } from '@/domain/dates';
 import { formatCount, formatInteger, joinDetails } from '@/domain/text';
 import type { TimelineEntry } from '@/domain/timeline';
 import { useQuery } from '@/hooks/useQuery';
+import type { CalendarDate, Season } from '@/types/records';
 
 import { SeasonViewEmptyState } from './SeasonViewEmptyState';
 
 interface SeasonTimelineProps {
   header: ReactElement;
-  seasonId: string;
+  season: Season;
 }
 
 export function SeasonTimeline({
   header,
-  seasonId,
+  season,
 }: SeasonTimelineProps): ReactElement {
   const formatter = useFormatter();
+  const today = useToday();
   const query = useQuery(
-    services => services.seasonQueries.getTimeline(seasonId),
-    seasonId
+    services => services.seasonQueries.getTimeline(season.id),
+    season.id
   );
   const sections = useMemo(
     () =>
@@ -46,7 +49,9 @@ export function SeasonTimeline({
     <SectionedList
       sections={sections}
       getItemKey={entry => entry.id}
-      renderItem={entry => <TimelineRow entry={entry} />}
+      renderItem={entry => (
+        <TimelineRow entry={entry} referenceDate={season.archivedAt ?? today} />
+      )}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <QueryContent query={query}>
@@ -57,10 +62,15 @@ export function SeasonTimeline({
   );
 }
 
-function TimelineRow({ entry }: { entry: TimelineEntry }): ReactElement {
+interface TimelineRowProps {
+  entry: TimelineEntry;
+  /** A later sowing is shown as planned. */
+  referenceDate: CalendarDate;
+}
+
+function TimelineRow({ entry, referenceDate }: TimelineRowProps): ReactElement {
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const today = useToday();
   const { batch, date } = entry;
 
   function renderRow(
@@ -108,8 +118,8 @@ function TimelineRow({ entry }: { entry: TimelineEntry }): ReactElement {
 
   switch (entry.kind) {
     case 'batch': {
-      const { variety, seedQuantity, sowDate, location } = entry.batch;
-      const seedsText = `${formatCount(seedQuantity, 'seed')} ${sowDate && sowDate <= today ? 'sown' : 'planned'}`;
+      const { variety, seedQuantity, location } = entry.batch;
+      const seedsText = `${formatCount(seedQuantity, 'seed')} ${isSownBy(entry.batch, referenceDate) ? 'sown' : 'planned'}`;
       return renderRow(
         <IconDisc icon="arrow-down" size={28} />,
         variety,

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Column, Row } from '@/components/ui/Stack';
 import { VirtualList } from '@/components/ui/VirtualList';
-import { createStyleHook } from '@/contexts/ThemeContext';
 import { formatCount, formatRate, joinDetails } from '@/domain/text';
 import type { SeasonResult } from '@/domain/variety-results';
 import { useQuery } from '@/hooks/useQuery';
-import { RADIUS, SPACING } from '@/theme/layout';
+import { SPACING } from '@/theme/layout';
 
 import { SeasonViewEmptyState } from './SeasonViewEmptyState';
 
@@ -24,7 +24,6 @@ export function SeasonVarieties({
   header,
   seasonId,
 }: SeasonVarietiesProps): ReactElement {
-  const styles = useStyles();
   const query = useQuery(
     services => services.seasonQueries.listVarietyReports(seasonId),
     seasonId
@@ -60,7 +59,6 @@ function ResultBar({
   result: SeasonResult;
   isCurrent: boolean;
 }): ReactElement {
-  const styles = useStyles();
   const { season, seedsSown, ratePct, firstSproutDay } = result;
   const details = joinDetails(
     seedsSown > 0 ? formatCount(seedsSown, 'seed') : 'Not sown yet',
@@ -90,32 +88,17 @@ function ResultBar({
           {formatRate(ratePct)}
         </AppText>
       </Row>
-      <View style={styles.track}>
-        <View
-          style={[
-            styles.fill,
-            isCurrent && styles.currentFill,
-            { width: `${ratePct ?? 0}%` },
-          ]}
-        />
-      </View>
+      <ProgressBar
+        label={season.name}
+        fraction={(ratePct ?? 0) / 100}
+        color={isCurrent ? 'success' : 'borderStrong'}
+      />
     </Column>
   );
 }
 
-const useStyles = createStyleHook(colors => ({
+const styles = StyleSheet.create({
   header: { paddingBottom: SPACING.md },
   card: { gap: 10, marginBottom: 10 },
   rate: { flexShrink: 0 },
-  track: {
-    height: 8,
-    borderRadius: RADIUS.round,
-    backgroundColor: colors.surfaceMuted,
-  },
-  fill: {
-    height: '100%',
-    borderRadius: RADIUS.round,
-    backgroundColor: colors.borderStrong,
-  },
-  currentFill: { backgroundColor: colors.success },
-}));
+});

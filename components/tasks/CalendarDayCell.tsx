@@ -13,6 +13,7 @@ import type { CalendarDate } from '@/types/records';
 export const CALENDAR_MARK_KINDS = [
   'task',
   'repeat',
+  'sowing',
   'window',
   'transplant',
 ] as const;
@@ -21,14 +22,14 @@ const CIRCLE_SIZE = 34;
 interface CalendarDayCellProps {
   day: CalendarDay;
   isSelected: boolean;
-  showsWeekday?: boolean;
+  hasWeekday?: boolean;
   onSelect: (date: CalendarDate) => void;
 }
 
 export function CalendarDayCell({
   day: { date, entries },
   isSelected,
-  showsWeekday,
+  hasWeekday,
   onSelect,
 }: CalendarDayCellProps): ReactElement {
   const styles = useStyles();
@@ -49,7 +50,7 @@ export function CalendarDayCell({
       onPress={() => onSelect(date)}
       style={styles.cell}
     >
-      {showsWeekday && (
+      {hasWeekday && (
         <AppText
           variant="small"
           color="textSecondary"
@@ -101,5 +102,5 @@ const useStyles = createStyleHook(colors => ({
   },
   today: { borderColor: colors.primary },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
-  marks: { height: 12, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  marks: { height: 12, flexDirection: 'row', alignItems: 'center', gap: 1.5 },
 }));

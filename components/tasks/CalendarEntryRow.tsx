@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { MARK_LABELS } from '@/components/charts/Legend';
 
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
@@ -14,6 +15,11 @@ const WINDOW_TITLES = {
   middle: 'In its window',
   end: 'Window ends',
 };
+const BATCH_ENTRY_ICONS = {
+  sowing: { icon: 'arrow-down', tone: 'primary' },
+  window: { icon: 'leaf', tone: 'germination' },
+  transplant: { icon: 'flag', tone: 'success' },
+} as const;
 const DISC_SIZE = 26;
 
 export function CalendarEntryRow({
@@ -45,17 +51,14 @@ export function CalendarEntryRow({
     );
   }
 
-  const isWindow = entry.kind === 'window';
   return (
     <ListRow
-      leading={
-        <IconDisc
-          icon={isWindow ? 'leaf' : 'flag'}
-          tone={isWindow ? 'germination' : 'success'}
-          size={DISC_SIZE}
-        />
+      leading={<IconDisc {...BATCH_ENTRY_ICONS[entry.kind]} size={DISC_SIZE} />}
+      title={
+        entry.kind === 'window'
+          ? WINDOW_TITLES[entry.phase]
+          : MARK_LABELS[entry.kind]
       }
-      title={isWindow ? WINDOW_TITLES[entry.phase] : 'Transplant'}
       detail={joinDetails(entry.batch.variety, entry.batch.location)}
       accessory={null}
       onPress={() =>

@@ -52,7 +52,7 @@ export function DayStrip({
           <CalendarDayCell
             day={day}
             isSelected={day.date === selectedDate}
-            showsWeekday
+            hasWeekday
             onSelect={onSelect}
           />
         </View>

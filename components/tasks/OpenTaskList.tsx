@@ -43,7 +43,7 @@ export function OpenTaskList({
     title: GROUP_TITLES[group],
     items: groupItems.map(item => ({
       item,
-      showsDate: group === 'thisWeek' || group === 'later',
+      hasDate: group === 'thisWeek' || group === 'later',
     })),
   }));
   return (

@@ -48,9 +48,7 @@ export function TaskDetailFields({
   }
 
   async function pickBatch(): Promise<void> {
-    const items = (await batchQueries.listLinkableBatches()).map(item => ({
-      batch: item,
-    }));
+    const items = await batchQueries.listLinkableBatches();
     const pickedBatch = await showOverlay<Batch>(close => (
       <BatchPickerSheet items={items} onClose={close} />
     ));

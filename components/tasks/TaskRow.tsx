@@ -1,39 +1,56 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter, useToday } from '@/contexts/ServicesContext';
 import { toLocalDate } from '@/domain/dates';
-import { isOverdue } from '@/domain/repeats';
+import { isOverdue } from '@/domain/task-list';
 import { describeRepeat, type TaskListItem } from '@/domain/task-list';
 import { joinDetails } from '@/domain/text';
+import { useAction } from '@/hooks/useAction';
 import { useTaskActions } from '@/hooks/useTaskActions';
 import { SPACING } from '@/theme/layout';
 
 import { TaskCheckbox } from './TaskCheckbox';
 
+/** The row stays this long after a tick, so that a double tap cannot reach the row below it. */
+const EXIT_DURATION_MS = 300;
+const EXIT_ANIMATION = {
+  animationName: { to: { opacity: 0.2 } },
+  animationDuration: EXIT_DURATION_MS,
+  animationTimingFunction: 'ease-in',
+} as const;
+
 interface TaskRowProps {
   item: TaskListItem;
   /** Without it only the time is shown, unless the task is overdue. */
-  showsDate?: boolean;
+  hasDate?: boolean;
   isReadOnly?: boolean;
   onPress: () => void;
 }
 
 export function TaskRow({
   item: { task, batch },
-  showsDate = false,
+  hasDate = false,
   isReadOnly = false,
   onPress,
 }: TaskRowProps): ReactElement {
   const formatter = useFormatter();
-  const { showPostponeOptions } = useTaskActions();
+  const runAction = useAction();
+  const isMotionReduced = useReducedMotion();
+  const { completeTask, reopenTask, showPostponeOptions } = useTaskActions();
+  // An id rather than a flag, because the list recycles this row.
+  const [completingTaskId, setCompletingTaskId] = useState<string | null>(null);
+  const isCompleting = completingTaskId === task.id;
   const isLate = isOverdue(task, useToday());
   const isCompleted = task.completedAt !== null;
+  const hasReminder = task.reminderOn && !isCompleted;
   const details = joinDetails(
     batch?.variety,
     describeRepeat(task.repeatEveryDays)
@@ -41,11 +58,19 @@ export function TaskRow({
 
   function describeDueTime(): string {
     if (isLate) return formatter.formatRelativeDate(toLocalDate(task.dueAt));
-    return showsDate
+    return hasDate
       ? formatter.formatDateTime(task.dueAt)
       : formatter.formatTime(task.dueAt);
   }
   const dueText = describeDueTime();
+
+  async function toggleTask(): Promise<void> {
+    if (isCompleting) return;
+    if (isCompleted) return reopenTask(task);
+    setCompletingTaskId(task.id);
+    await new Promise(resolve => setTimeout(resolve, EXIT_DURATION_MS));
+    await completeTask(task).finally(() => setCompletingTaskId(null));
+  }
 
   if (isReadOnly) {
     return (
@@ -57,10 +82,23 @@ export function TaskRow({
     );
   }
   return (
-    <View style={styles.row}>
-      <TaskCheckbox key={task.id} task={task} />
+    <Animated.View
+      style={[styles.row, isCompleting && !isMotionReduced && EXIT_ANIMATION]}
+    >
+      <TaskCheckbox
+        label={task.title}
+        isChecked={isCompleting || isCompleted}
+        isAnimated={isCompleting}
+        onPress={() => runAction(toggleTask)}
+      />
       <Touchable
-        label={[task.title, isLate && 'overdue', dueText, details]
+        label={[
+          task.title,
+          isLate && 'overdue',
+          dueText,
+          details,
+          hasReminder && 'reminder on',
+        ]
           .filter(Boolean)
           .join(', ')}
         onPress={onPress}
@@ -84,6 +122,9 @@ export function TaskRow({
           {details && ` · ${details}`}
         </AppText>
       </Touchable>
+      {hasReminder && (
+        <Icon name="notifications" size={14} color="textSecondary" />
+      )}
       {!isCompleted && (
         <IconButton
           icon="time-outline"
@@ -92,7 +133,7 @@ export function TaskRow({
           onPress={() => showPostponeOptions(task)}
         />
       )}
-    </View>
+    </Animated.View>
   );
 }
 

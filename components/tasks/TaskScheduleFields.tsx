@@ -20,8 +20,12 @@ const REPEAT_OPTIONS = [
 
 type RepeatMode = (typeof REPEAT_OPTIONS)[number]['value'];
 
-/** The due time, repeat and reminder of the enclosing task form. */
-export function TaskScheduleFields(): ReactElement {
+/** The due time, repeat and reminder of the enclosing task form. A completed task has only the first. */
+export function TaskScheduleFields({
+  isCompleted,
+}: {
+  isCompleted: boolean;
+}): ReactElement {
   const { context, reminders } = useServices();
   const runAction = useAction();
   const { control, setValue } = useFormContext<TaskFormValues>();
@@ -67,14 +71,18 @@ export function TaskScheduleFields(): ReactElement {
       : 'The next reminder is set when you complete this task.';
   }
 
+  const dueFields = (
+    <DateTimeFields
+      dateLabel="Due date"
+      value={dueAt}
+      errorMessage={dueAtState.error?.message}
+      onChange={setDueAt}
+    />
+  );
+  if (isCompleted) return dueFields;
   return (
     <>
-      <DateTimeFields
-        dateLabel="Due date"
-        value={dueAt}
-        errorMessage={dueAtState.error?.message}
-        onChange={setDueAt}
-      />
+      {dueFields}
       <FormField label="Repeat">
         <SegmentedControl
           label="Repeat"

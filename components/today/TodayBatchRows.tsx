@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { describeRate, RateRing } from '@/components/charts/RateRing';
+import { RateRing } from '@/components/charts/RateRing';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { useFormatter } from '@/contexts/ServicesContext';
@@ -13,24 +15,53 @@ import {
 import type { BatchSummary } from '@/domain/batch-summary';
 import { describeWindowProgress } from '@/domain/batch-text';
 import {
+  describeRate,
   capitalizeText,
   formatCount,
   formatDayDistance,
   joinDetails,
 } from '@/domain/text';
+import { useAction } from '@/hooks/useAction';
+import { useBatchActions } from '@/hooks/useBatchActions';
 
-export function WindowBatchRow({
-  summary,
+export function SowingBatchRow({
+  summary: { batch },
 }: {
   summary: BatchSummary;
 }): ReactElement {
   const navigation = useNavigation();
-  const { id: batchId, variety } = summary.batch;
+  return (
+    <ListRow
+      leading={<IconDisc icon="arrow-down" size={48} />}
+      title={batch.variety}
+      detail={joinDetails(
+        formatCount(batch.seedQuantity, 'seed'),
+        batch.location
+      )}
+      onPress={() => navigation.navigate('BatchDetail', { batchId: batch.id })}
+    />
+  );
+}
+
+interface WindowBatchRowProps {
+  summary: BatchSummary;
+  hasLocation: boolean;
+}
+
+export function WindowBatchRow({
+  summary,
+  hasLocation,
+}: WindowBatchRowProps): ReactElement {
+  const navigation = useNavigation();
+  const { id: batchId, variety, location } = summary.batch;
   return (
     <ListRow
       leading={<RateRing ratePct={summary.germinationRatePct} />}
       title={variety}
-      detail={describeWindowProgress(summary)}
+      detail={joinDetails(
+        hasLocation && location,
+        describeWindowProgress(summary)
+      )}
       accessoryLabel={describeRate(summary.germinationRatePct)}
       control={
         <Button
@@ -53,6 +84,8 @@ export function TransplantBatchRow({
 }): ReactElement {
   const navigation = useNavigation();
   const formatter = useFormatter();
+  const runAction = useAction();
+  const { markDone } = useBatchActions();
   const { batch } = summary;
   const { transplantDate } = calculateBatchDates(batch);
   const daysLeft = countDaysToTransplant(batch, summary.dayNumber) ?? 0;
@@ -72,6 +105,16 @@ export function TransplantBatchRow({
         <Pill label={dueText} tone={daysLeft < 0 ? 'danger' : 'success'} />
       }
       accessoryLabel={dueText}
+      control={
+        daysLeft <= 0 && (
+          <IconButton
+            icon="checkmark-done"
+            label={`Mark ${batch.variety} done`}
+            isOutlined
+            onPress={() => runAction(() => markDone(batch))}
+          />
+        )
+      }
       onPress={() => navigation.navigate('BatchDetail', { batchId: batch.id })}
     />
   );

@@ -35,8 +35,8 @@ export function NoBatchesState({
   );
 }
 
-export function QuietDayState({
-  overview: { upcomingEvent, hasTrays },
+export function NothingDueState({
+  overview: { upcomingEvent, hasCountableBatch },
 }: {
   overview: TodayOverview;
 }): ReactElement {
@@ -52,7 +52,7 @@ export function QuietDayState({
           : 'There’s nothing coming up either.'
       }
     >
-      {hasTrays ? (
+      {hasCountableBatch ? (
         <Button
           label="Check trays"
           variant="secondary"

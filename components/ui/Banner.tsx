@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/contexts/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { TONES, type Tone } from '@/theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/theme/layout';
 
@@ -34,11 +35,11 @@ export function Banner({
   onDismiss,
 }: BannerProps): ReactElement {
   const { background, foreground } = TONES[tone];
+  useAnnouncement(
+    tone === 'danger' || tone === 'germination' ? message : undefined
+  );
   return (
-    <View
-      aria-live="polite"
-      style={[styles.banner, { backgroundColor: useColors()[background] }]}
-    >
+    <View style={[styles.banner, { backgroundColor: useColors()[background] }]}>
       <View style={styles.icon}>
         <Icon name={icon} size={18} color={foreground} />
       </View>

@@ -93,7 +93,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   largeFace: {
-    flexGrow: 1,
     minHeight: 52,
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,

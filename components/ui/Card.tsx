@@ -9,7 +9,7 @@ export function Card({ style, ...viewProps }: ViewProps): ReactElement {
   return <View {...viewProps} style={[styles.card, styles.padded, style]} />;
 }
 
-export function Divider(): ReactElement {
+function Divider(): ReactElement {
   return <View style={useStyles().divider} />;
 }
 

@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
   contentWithLeading: { flexBasis: 172 },
   content: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     flexBasis: 110,
     minHeight: 58,
     flexDirection: 'row',
@@ -119,5 +119,5 @@ const styles = StyleSheet.create({
     rowGap: SPACING.xs,
   },
   titleLine: { rowGap: 0 },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  titles: { flexGrow: 1, maxWidth: '100%', flexBasis: 120 },
 });

@@ -1,18 +1,21 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { createStyleHook } from '@/contexts/ThemeContext';
+import { createStyleHook, useColors } from '@/contexts/ThemeContext';
+import type { ColorName } from '@/theme/colors';
 import { RADIUS } from '@/theme/layout';
 
 interface ProgressBarProps {
   label: string;
   /** From 0 to 1. */
   fraction: number;
+  color?: ColorName;
 }
 
 export function ProgressBar({
   label,
   fraction,
+  color = 'success',
 }: ProgressBarProps): ReactElement {
   const styles = useStyles();
   const percent = Math.round(fraction * 100);
@@ -26,7 +29,12 @@ export function ProgressBar({
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.fill, { width: `${percent}%` }]} />
+      <View
+        style={[
+          styles.fill,
+          { width: `${percent}%`, backgroundColor: useColors()[color] },
+        ]}
+      />
     </View>
   );
 }
@@ -41,6 +49,5 @@ const useStyles = createStyleHook(colors => ({
   fill: {
     height: '100%',
     borderRadius: RADIUS.round,
-    backgroundColor: colors.success,
   },
 }));

@@ -46,7 +46,8 @@ export function QueryContent<Data>({
         style={styles.loading}
       >
         <ActivityIndicator
-          aria-label="Loading"
+          accessible
+          accessibilityLabel="Loading"
           size="large"
           color={colors.primary}
         />

@@ -27,6 +27,7 @@ export function SwitchRow({
     <Touchable
       role="switch"
       label={label}
+      accessibilityHint={detail}
       aria-checked={value}
       onPress={() => onChange(!value)}
       style={styles.row}

@@ -36,6 +36,8 @@ export class MemoryNotificationScheduler implements NotificationScheduler {
     this.remindersById.delete(notificationId);
   }
 
+  async dismiss(_taskId: string): Promise<void> {}
+
   async dismissAll(): Promise<void> {}
 
   subscribeToResponses(

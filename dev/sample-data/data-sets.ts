@@ -3,7 +3,7 @@ import type { CalendarDate, RecordSet } from '@/types/records';
 import {
   createChartCases,
   createLongTextSeasons,
-  createQuietDay,
+  createNothingDue,
 } from './edge-cases';
 import { generateSeasons } from './generated-seasons';
 import { createSampleSeasons } from './sample-seasons';
@@ -13,7 +13,7 @@ export const DATA_SETS: Record<string, (today: CalendarDate) => RecordSet> = {
   sample: createSampleSeasons,
   'long-text': createLongTextSeasons,
   charts: createChartCases,
-  quiet: createQuietDay,
+  quiet: createNothingDue,
   usual: today => generateSeasons(today, { batchCount: 80 }),
   large: today => generateSeasons(today, { batchCount: 800 }),
   'ten-seasons': today =>

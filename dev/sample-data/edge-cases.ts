@@ -78,7 +78,7 @@ export function createChartCases(today: CalendarDate): RecordSet {
 }
 
 /** One sown batch and nothing due. */
-export function createQuietDay(today: CalendarDate): RecordSet {
+export function createNothingDue(today: CalendarDate): RecordSet {
   const builder = new RecordSetBuilder(today);
   builder.addBatch(builder.activeSeason, builder.getDate(-1), {
     variety: 'Sungold tomato',

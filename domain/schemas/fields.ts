@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { formatInteger } from '../text';
 
-export const MAX_SEED_QUANTITY = 10_000;
+const MAX_SEED_QUANTITY = 10_000;
 const MAX_HEIGHT_MM = 5000;
 
 function createIntegerSchema(minimum: number, maximum: number): z.ZodNumber {

@@ -12,7 +12,7 @@ import type { FileStore } from '@/types/files';
 import type { RecordCounts, RecordSet } from '@/types/records';
 import type { Repository } from '@/types/repository';
 
-import { listPhotoPaths } from '../file-cleanup';
+import { listPhotoPaths } from '../photo-paths';
 import type { ServiceContext } from '../service-context';
 import type { OperationMonitor } from './operation-monitor';
 import { calculateZipSize, type ZipSource } from './zip/write-zip';

@@ -5,11 +5,8 @@ import { StorageFullError } from '@/types/errors';
 import type { PickedDocument, RangeReader } from '@/types/files';
 import type { Observation, RecordCounts } from '@/types/records';
 
-import {
-  clearDirectory,
-  createPhotoPath,
-  deleteUnusedFiles,
-} from '../file-cleanup';
+import { clearDirectory, deleteUnusedFiles } from '../file-cleanup';
+import { createPhotoPath } from '../photo-paths';
 import type { ReminderService } from '../reminder.service';
 import type { ServiceContext } from '../service-context';
 import { OperationMonitor, type OperationOptions } from './operation-monitor';

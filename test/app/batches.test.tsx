@@ -312,6 +312,18 @@ describe('Batch Detail', () => {
     expect(screen.getByText('Nothing sown this season')).toBeOnTheScreen();
   });
 
+  it('keeps the sow date when the transplant date of a sown batch is changed', async () => {
+    const { platform, repository } = await openTomato();
+    await pressMenuAction('Edit');
+
+    await pickDateTime(platform, 'Change date', '2027-04-19T12:00');
+    await pressButton('Save batch');
+
+    expect(await repository.findBatches()).toMatchObject([
+      { sowDate: '2027-03-01', transplantDays: 49 },
+    ]);
+  });
+
   it('prefills Sow again with today’s date', async () => {
     const { repository } = await openTomato();
 

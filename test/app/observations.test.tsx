@@ -98,6 +98,16 @@ describe('Observation Editor', () => {
     expect(screen.getByLabelText('Attached photo')).toBeOnTheScreen();
   });
 
+  it('cannot be saved while a photo is being prepared', async () => {
+    platform.photoPicker.pickPhoto = () => new Promise(() => undefined);
+
+    await pressButton('Take photo');
+
+    expect(
+      screen.getByRole('button', { name: 'Save observation' })
+    ).toBeDisabled();
+  });
+
   describe('after the app ends while the camera is open', () => {
     beforeEach(async () => {
       await fillField('Notes', 'First true leaves');

@@ -76,6 +76,17 @@ describe('Today', () => {
     expect(screen.getByText('3 days late')).toBeOnTheScreen();
   });
 
+  it('marks a due transplant done from its row', async () => {
+    const { repository } = await renderApp({
+      arrange: services =>
+        services.batches.createBatch(buildBatchInput({ transplantDays: 8 })),
+    });
+
+    await pressButton('Mark Tomato done');
+
+    expect(await repository.findBatches()).toMatchObject([{ status: 'done' }]);
+  });
+
   it('refreshes at midnight', async () => {
     const { platform } = await renderWithTask({
       dueAt: '2027-03-10T09:00:00.000Z',
@@ -265,6 +276,25 @@ describe('Task Editor', () => {
         batchId: kale.id,
         dueAt: '2027-03-15T07:30:00.000Z',
       },
+    ]);
+  });
+
+  it('keeps a postponement made from a notification while it is open', async () => {
+    const { platform, repository, arranged: task } = await renderWithTask();
+    await pressButton(/^Water, 09:00/);
+    await fillField('Title', 'Water well');
+    await act(async () =>
+      platform.notifications.emitResponse({
+        action: 'tomorrow',
+        taskId: task.id,
+        dueAt: task.dueAt,
+      })
+    );
+
+    await pressButton('Save task');
+
+    expect(await repository.findTasks()).toMatchObject([
+      { title: 'Water well', dueAt: '2027-03-10T09:00:00.000Z' },
     ]);
   });
 

@@ -119,6 +119,7 @@ describe.each([
       ['last', {}, [ofOtherBatch, latest]],
       ['first', { hasSprouts: true }, [withSprouts]],
       ['last', { hasPhoto: true }, [withPhoto]],
+      ['last', { observedUntil: '2027-03-07T07:59:59.999Z' }, []],
     ])('returns the %s match of %j', async (position, filter, expected) => {
       await insertRecords({
         observations: [latest, withPhoto, withSprouts, ofOtherBatch],
@@ -158,7 +159,7 @@ describe.each([
 
     it.each([
       [{ isOpen: true }, ['reminder', 'archived']],
-      [{ isOpen: false }, ['completed']],
+
       [{ hasReminder: true }, ['reminder']],
       [{ hasNotificationId: true }, ['reminder']],
       [{ excludeArchivedBatches: true }, ['completed', 'reminder']],

@@ -6,9 +6,9 @@ import {
 } from '@/domain/batch-text';
 import { buildCalendarMonth } from '@/domain/calendar';
 import { DateFormatter } from '@/domain/date-formatter';
+import { groupBatchesByLocation } from '@/domain/location-groups';
 import { calculateMonthAxis } from '@/domain/month-axis';
 import { groupByDueDate } from '@/domain/task-list';
-import { groupTraysByLocation } from '@/domain/trays';
 
 import { FakeClock } from '../fakes/fake-clock';
 import { buildBatch, buildSeason, buildTask } from '../support/builders';
@@ -34,6 +34,12 @@ describe('buildCalendarMonth', () => {
     expect(listDays('window', { batches: [buildBatch()] })).toEqual([
       6, 7, 8, 9, 10, 11,
     ]);
+  });
+
+  it('marks the sow date', () => {
+    expect(
+      listDays('sowing', { batches: [buildBatch({ sowDate: '2027-03-20' })] })
+    ).toEqual([20]);
   });
 
   it('marks a transplant date in a later month', () => {
@@ -122,8 +128,8 @@ describe('calculateMonthAxis', () => {
   });
 });
 
-it('groups trays by location, those in their window first', () => {
-  const groups = groupTraysByLocation([
+it('groups batches by location, those in their window first', () => {
+  const groups = groupBatchesByLocation([
     createSummary({
       variety: 'Leek',
       location: 'Shelf',

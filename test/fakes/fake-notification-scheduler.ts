@@ -4,6 +4,7 @@ import { MemoryNotificationScheduler } from '@/dev/adapters/memory-notification-
 export class FakeNotificationScheduler extends MemoryNotificationScheduler {
   scheduledIds = [];
   cancelledIds = [];
+  dismissedTaskIds = [];
   promptCount = 0;
   /** When set, `schedule` rejects with this error. */
   scheduleError = null;
@@ -40,6 +41,10 @@ export class FakeNotificationScheduler extends MemoryNotificationScheduler {
   async cancel(notificationId) {
     this.cancelledIds.push(notificationId);
     await super.cancel(notificationId);
+  }
+
+  async dismiss(taskId) {
+    this.dismissedTaskIds.push(taskId);
   }
 
   subscribeToResponses(listener) {

@@ -218,6 +218,12 @@ describe('a delivered reminder', () => {
     expect(mockState.deliveredRequests.size).toBe(0);
   });
 
+  it('is removed by dismiss with its task id', async () => {
+    await scheduler.dismiss('task-1');
+
+    expect(mockState.deliveredRequests.size).toBe(0);
+  });
+
   it('is removed by dismissAll', async () => {
     await scheduler.dismissAll();
 

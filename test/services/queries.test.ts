@@ -10,12 +10,12 @@ import {
 import { createTestServices } from '../support/test-services';
 
 describe('Today', () => {
-  let services;
+  let services, platform;
   const addBatch = overrides =>
     services.batches.createBatch(buildBatchInput(overrides));
 
   beforeEach(async () => {
-    ({ services } = await createTestServices());
+    ({ services, platform } = await createTestServices());
   });
 
   it('lists missed transplant targets and those within 7 days, soonest first', async () => {
@@ -38,7 +38,7 @@ describe('Today', () => {
     expect(await services.today.getOverview()).toMatchObject({
       windowBatches: [],
       transplantBatches: [],
-      hasTrays: false,
+      hasCountableBatch: false,
     });
   });
 
@@ -66,11 +66,40 @@ describe('Today', () => {
     });
   });
 
-  it('lists as trays only the batches sown on or before today', async () => {
+  it('lists a sowing planned on an earlier day on its date', async () => {
+    await addBatch({ variety: 'Planned', sowDate: '2027-03-10' });
+    platform.clock.setTime('2027-03-10T08:00');
+    await addBatch({ variety: 'Just added', sowDate: '2027-03-10' });
+
+    expect((await services.today.getOverview()).sowingBatches).toMatchObject([
+      { batch: { variety: 'Planned' } },
+    ]);
+  });
+
+  it('leaves a future-dated count out of the countable batches', async () => {
+    const { id } = await addBatch();
+    await services.observations.createObservation(
+      id,
+      buildObservationInput({ sproutedCount: 8 })
+    );
+    await services.observations.createObservation(
+      id,
+      buildObservationInput({
+        sproutedCount: 15,
+        observedAt: '2027-03-14T08:00:00.000Z',
+      })
+    );
+
+    expect(await services.batchQueries.listCountableBatches()).toMatchObject([
+      { summaries: [{ latestObservation: { sproutedCount: 8 } }] },
+    ]);
+  });
+
+  it('lists as countable only the batches sown on or before today', async () => {
     for (const sowDate of [null, '2027-03-09', '2027-03-10'])
       await addBatch({ sowDate });
 
-    expect(await services.today.listTrayGroups()).toMatchObject([
+    expect(await services.batchQueries.listCountableBatches()).toMatchObject([
       { summaries: [{ batch: { sowDate: '2027-03-09' } }] },
     ]);
   });
@@ -107,7 +136,10 @@ describe('query counts on SQL', () => {
       services => services.taskQueries.getCalendarMonth('2027-03-01'),
     ],
     ['open tasks', services => services.taskQueries.listOpenTasks()],
-    ['trays', services => services.today.listTrayGroups()],
+    [
+      'countable batches',
+      services => services.batchQueries.listCountableBatches(),
+    ],
     [
       'the season timeline',
       (services, seasonId) => services.seasonQueries.getTimeline(seasonId),

@@ -136,6 +136,21 @@ describe('reminders', () => {
     expect(notifications.pending).toEqual([]);
   });
 
+  it.each([
+    ['completing', taskId => services.tasks.completeTask(taskId)],
+    ['postponing', taskId => services.tasks.postponeTask(taskId, '2027-03-12')],
+    ['deleting', taskId => services.tasks.deleteTask(taskId)],
+  ])(
+    'dismisses the delivered notification after %s',
+    async (_description, changeTask) => {
+      const task = await addTask();
+
+      await changeTask(task.id);
+
+      expect(notifications.dismissedTaskIds).toEqual([task.id]);
+    }
+  );
+
   it('schedules everything again at launch', async () => {
     const task = await addTask();
 

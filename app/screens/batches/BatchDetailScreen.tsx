@@ -29,10 +29,7 @@ export function BatchDetailScreen({
   const showActionSheet = useActionSheet();
   const { toggleArchived, markDone, deleteBatch } = useBatchActions();
 
-  function showMenu({
-    summary: { batch, status },
-    openTasks,
-  }: BatchDetail): void {
+  function showMenu({ summary: { batch, status } }: BatchDetail): void {
     showActionSheet(batch.variety, [
       {
         icon: 'create-outline',
@@ -59,7 +56,7 @@ export function BatchDetailScreen({
         : {
             icon: 'checkmark-done',
             label: 'Mark done',
-            onPress: () => markDone(batch, openTasks.length),
+            onPress: () => markDone(batch),
           },
       {
         icon: 'archive-outline',

@@ -14,6 +14,8 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useServices, useToday } from '@/contexts/ServicesContext';
 import { useToast } from '@/contexts/ToastContext';
+import { isSownBy } from '@/domain/batch-dates';
+import { pickChangedFields } from '@/domain/collections';
 import {
   batchFormSchema,
   toBatchFormValues,
@@ -24,6 +26,7 @@ import { formatBatchCount } from '@/domain/text';
 import type { EditorExit } from '@/hooks/useEditor';
 import { useEditorForm } from '@/hooks/useEditorForm';
 import { useInitialQuery } from '@/hooks/useQuery';
+import { useViewStore } from '@/hooks/useViewStore';
 
 export function BatchEditorScreen(
   props: ScreenProps<'BatchEditor'>
@@ -55,6 +58,11 @@ function BatchForm({
   const batchId = route.params?.batchId;
   const { batches } = useServices();
   const { showToast } = useToast();
+  const today = useToday();
+  const isSown =
+    batchId !== undefined &&
+    initialInput !== null &&
+    isSownBy(initialInput, today);
   const { data: history } = useInitialQuery(services =>
     services.batchHistory.getBatchHistory()
   );
@@ -63,13 +71,18 @@ function BatchForm({
     succession,
     ...input
   }: BatchFormResult): Promise<EditorExit> {
-    if (batchId) {
-      await batches.updateBatch(batchId, input);
+    if (batchId && initialInput) {
+      // Other fields may have changed meanwhile, through a notification.
+      await batches.updateBatch(
+        batchId,
+        pickChangedFields(initialInput, input)
+      );
       return 'goBack';
     }
     if (succession) {
       await batches.createSuccession(input, succession);
       showToast({ message: `${formatBatchCount(succession.count)} added` });
+      useViewStore.setState({ searchText: '', statusFilter: 'all' });
       return () => navigation.popTo('Tabs', { screen: 'Batches' });
     }
     const batch = await batches.createBatch(input);
@@ -78,7 +91,7 @@ function BatchForm({
 
   const editor = useEditorForm({
     schema: batchFormSchema,
-    defaultValues: toBatchFormValues(initialInput, useToday()),
+    defaultValues: toBatchFormValues(initialInput, today),
     onSave: saveBatch,
   });
 
@@ -112,7 +125,7 @@ function BatchForm({
           />
         </FormSection>
         <FormSection icon="calendar" title="Timing" tone="germination">
-          <BatchTimingFields />
+          <BatchTimingFields isSown={isSown} />
         </FormSection>
         {!batchId && (
           <FormSection icon="repeat" title="Succession">

@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 
 import { SaveFooter } from '@/components/forms/SaveFooter';
 import { Illustration } from '@/components/illustrations/Illustration';
-import { TrayRow } from '@/components/observations/TrayRow';
+import { BulkObservationRow } from '@/components/observations/BulkObservationRow';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
@@ -11,9 +11,9 @@ import { SectionedList } from '@/components/ui/SectionedList';
 import { useServices } from '@/contexts/ServicesContext';
 import { useToast } from '@/contexts/ToastContext';
 import { listIds } from '@/domain/collections';
+import type { LocationGroup } from '@/domain/location-groups';
 import { createCountTextSchema } from '@/domain/schemas/observation-form';
 import { formatCount } from '@/domain/text';
-import type { TrayGroup } from '@/domain/trays';
 import { useAction } from '@/hooks/useAction';
 import { useEditor, type EditorExit } from '@/hooks/useEditor';
 import { useInitialQuery } from '@/hooks/useQuery';
@@ -22,11 +22,13 @@ import type { BatchCount } from '@/services/observation.service';
 import type { Batch } from '@/types/records';
 
 export function BulkObservationScreen(): ReactElement {
-  const query = useInitialQuery(services => services.today.listTrayGroups());
+  const query = useInitialQuery(services =>
+    services.batchQueries.listCountableBatches()
+  );
   return (
     <Screen title="Check trays" isEditor>
       <QueryContent query={query}>
-        {groups => <TrayForm groups={groups} />}
+        {groups => <BulkObservationForm groups={groups} />}
       </QueryContent>
     </Screen>
   );
@@ -42,7 +44,11 @@ function parseBatchCount(batch: Batch, countText: string): BatchCount {
   );
 }
 
-function TrayForm({ groups }: { groups: readonly TrayGroup[] }): ReactElement {
+function BulkObservationForm({
+  groups,
+}: {
+  groups: readonly LocationGroup[];
+}): ReactElement {
   const { observations } = useServices();
   const { showToast } = useToast();
   const runAction = useAction();
@@ -105,7 +111,7 @@ function TrayForm({ groups }: { groups: readonly TrayGroup[] }): ReactElement {
         sections={sections}
         getItemKey={({ batch }) => batch.id}
         renderItem={summary => (
-          <TrayRow
+          <BulkObservationRow
             summary={summary}
             countText={countTexts[summary.batch.id]}
             onChange={changeCount}

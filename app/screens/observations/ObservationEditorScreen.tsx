@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 
 import type { ScreenProps } from '@/app/navigation/routes';
@@ -63,6 +63,7 @@ function ObservationForm({
   const formatter = useFormatter();
   const requestConfirmation = useConfirmation();
   const { showToast } = useToast();
+  const [isPickingPhoto, setIsPickingPhoto] = useState(false);
   const { batch } = detail.summary;
   const observation = detail.observations.find(
     item => item.id === observationId
@@ -150,7 +151,12 @@ function ObservationForm({
           errorMessage={formState.errors.observedAt?.message}
           onChange={changeObservedAt}
         />
-        <PhotoField batchId={batchId} observationId={observation?.id ?? null} />
+        <PhotoField
+          batchId={batchId}
+          observationId={observation?.id ?? null}
+          isPicking={isPickingPhoto}
+          onPickingChange={setIsPickingPhoto}
+        />
         <FormTextField
           name="heightMm"
           label="Height"
@@ -178,6 +184,7 @@ function ObservationForm({
       <SaveFooter
         label="Save observation"
         editor={editor}
+        isDisabled={isPickingPhoto}
         onSave={editor.submitForm}
       />
     </FormProvider>

@@ -104,6 +104,6 @@ function SeasonViews({ report }: { report: SeasonReport }): ReactElement {
   if (view === 'overview')
     return <SeasonOverview header={header} report={report} />;
   if (view === 'timeline')
-    return <SeasonTimeline header={header} seasonId={season.id} />;
+    return <SeasonTimeline header={header} season={season} />;
   return <SeasonVarieties header={header} seasonId={season.id} />;
 }

@@ -15,6 +15,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useFormatter, useServices } from '@/contexts/ServicesContext';
 import { useToast } from '@/contexts/ToastContext';
+import { pickChangedFields } from '@/domain/collections';
 import { toInstant } from '@/domain/dates';
 import {
   taskFormSchema,
@@ -103,12 +104,23 @@ function TaskForm({
   const { reopenTask } = useTaskActions();
   const { showToast } = useToast();
 
+  // Other fields may have changed meanwhile, through a notification.
+  function updateTask({ id }: Task, input: TaskInput): Promise<Task> {
+    return tasks.updateTask(id, pickChangedFields(initialInput, input));
+  }
+
   async function saveTask(input: TaskInput): Promise<EditorExit> {
-    await (task ? tasks.updateTask(task.id, input) : tasks.createTask(input));
+    const savedTask = await (task
+      ? updateTask(task, input)
+      : tasks.createTask(input));
     const status = await reminders.getStatus();
-    if (!input.reminderOn || status === 'granted') {
+    if (
+      !savedTask.reminderOn ||
+      savedTask.completedAt ||
+      status === 'granted'
+    ) {
       showToast({
-        message: `Task saved for ${formatter.formatDateTime(input.dueAt)}`,
+        message: `Task saved for ${formatter.formatDateTime(savedTask.dueAt)}`,
       });
       return 'goBack';
     }
@@ -156,7 +168,7 @@ function TaskForm({
   function saveAndReopen(completedTask: Task): void {
     void editor.form.handleSubmit(input =>
       editor.runEditorAction(async () => {
-        await reopenTask(await tasks.updateTask(completedTask.id, input));
+        await reopenTask(await updateTask(completedTask, input));
         return 'goBack';
       })
     )();
@@ -177,7 +189,7 @@ function TaskForm({
           <TaskDetailFields initialBatch={batch} />
         </FormSection>
         <FormSection icon="alarm" title="When" tone="germination">
-          <TaskScheduleFields />
+          <TaskScheduleFields isCompleted={Boolean(task?.completedAt)} />
         </FormSection>
         {task && (
           <Button

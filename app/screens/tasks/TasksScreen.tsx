@@ -13,7 +13,6 @@ import { useToday } from '@/contexts/ServicesContext';
 import { formatInteger } from '@/domain/text';
 import { useQuery } from '@/hooks/useQuery';
 import { useViewStore } from '@/hooks/useViewStore';
-import type { CalendarDate } from '@/types/records';
 
 const VIEW_OPTIONS = [
   { value: 'calendar', label: 'Calendar' },
@@ -24,9 +23,9 @@ export function TasksScreen(): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const taskView = useViewStore(state => state.taskView);
-  // `null` follows today across midnight.
-  const [pickedDate, setPickedDate] = useState<CalendarDate | null>(null);
-  const selectedDate = pickedDate ?? today;
+  // A selection lasts for the day on which it was made.
+  const [selection, setSelection] = useState({ date: today, madeOn: today });
+  const selectedDate = selection.madeOn === today ? selection.date : today;
   const query = useQuery(services => services.taskQueries.listOpenTasks());
 
   const header = (
@@ -49,7 +48,7 @@ export function TasksScreen(): ReactElement {
         <TaskCalendar
           header={header}
           selectedDate={selectedDate}
-          onSelect={date => setPickedDate(date === today ? null : date)}
+          onSelect={date => setSelection({ date, madeOn: today })}
         />
       ) : (
         <QueryContent query={query}>

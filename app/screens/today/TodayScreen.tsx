@@ -6,12 +6,13 @@ import { BackupPrompt } from '@/components/backup/BackupPrompt';
 import { ReminderBanner } from '@/components/tasks/ReminderBanner';
 import { TaskRow } from '@/components/tasks/TaskRow';
 import {
+  SowingBatchRow,
   TransplantBatchRow,
   WindowBatchRow,
 } from '@/components/today/TodayBatchRows';
 import {
   NoBatchesState,
-  QuietDayState,
+  NothingDueState,
 } from '@/components/today/TodayEmptyStates';
 import { Button } from '@/components/ui/Button';
 import { MetricTiles } from '@/components/ui/MetricTiles';
@@ -30,7 +31,7 @@ import { SPACING } from '@/theme/layout';
 
 type TodayRow =
   | { kind: 'task'; item: TaskListItem }
-  | { kind: 'window' | 'transplant'; summary: BatchSummary };
+  | { kind: 'sowing' | 'window' | 'transplant'; summary: BatchSummary };
 
 export function TodayScreen(): ReactElement {
   const query = useQuery(services => services.today.getOverview());
@@ -50,20 +51,25 @@ function TodayContent({ overview }: { overview: TodayOverview }): ReactElement {
   const navigation = useNavigation();
   const {
     dueTasks,
+    sowingBatches,
     windowBatches,
     transplantBatches,
     hasCurrentBatch,
-    hasTrays,
+    hasCountableBatch,
   } = overview;
-  const trayAction = {
+  const bulkObservationAction = {
     label: 'Check trays',
     onPress: () => navigation.navigate('BulkObservation'),
   };
   const sections: ListSection<TodayRow>[] = [
     { title: 'Tasks', items: dueTasks.map(item => ({ kind: 'task', item })) },
     {
+      title: 'Sow today',
+      items: sowingBatches.map(summary => ({ kind: 'sowing', summary })),
+    },
+    {
       title: 'Watch for sprouts',
-      action: trayAction,
+      action: bulkObservationAction,
       items: windowBatches.map(summary => ({ kind: 'window', summary })),
     },
     {
@@ -80,7 +86,7 @@ function TodayContent({ overview }: { overview: TodayOverview }): ReactElement {
       <ScrollBody>
         <BackupPrompt />
         {hasCurrentBatch ? (
-          <QuietDayState overview={overview} />
+          <NothingDueState overview={overview} />
         ) : (
           <NoBatchesState overview={overview} />
         )}
@@ -96,11 +102,14 @@ function TodayContent({ overview }: { overview: TodayOverview }): ReactElement {
   function renderRow(row: TodayRow): ReactElement {
     if (row.kind === 'task')
       return <TaskRow item={row.item} onPress={() => openTask(row.item)} />;
-    return row.kind === 'window' ? (
-      <WindowBatchRow summary={row.summary} />
-    ) : (
-      <TransplantBatchRow summary={row.summary} />
+    const { summary } = row;
+    if (row.kind === 'sowing') return <SowingBatchRow summary={summary} />;
+    if (row.kind === 'transplant')
+      return <TransplantBatchRow summary={summary} />;
+    const isVarietyRepeated = windowBatches.some(
+      item => item !== summary && item.batch.variety === summary.batch.variety
     );
+    return <WindowBatchRow summary={summary} hasLocation={isVarietyRepeated} />;
   }
 
   return (
@@ -138,8 +147,8 @@ function TodayContent({ overview }: { overview: TodayOverview }): ReactElement {
         <Column gap="md" style={styles.footer}>
           <ReminderBanner tasks={dueTasks.map(item => item.task)} />
           <BackupPrompt />
-          {hasTrays && windowBatches.length === 0 && (
-            <Button variant="secondary" {...trayAction} />
+          {hasCountableBatch && windowBatches.length === 0 && (
+            <Button variant="secondary" {...bulkObservationAction} />
           )}
           {!hasCurrentBatch && <NoBatchesState overview={overview} />}
         </Column>

@@ -2,7 +2,7 @@ import { isInWindow } from './batch-dates';
 import type { BatchSummary } from './batch-summary';
 import { groupByFoldedText } from './text';
 
-export interface TrayGroup {
+export interface LocationGroup {
   /** Empty for the batches without one. */
   location: string;
   summaries: BatchSummary[];
@@ -13,9 +13,9 @@ function getWindowRank({ batch, dayNumber }: BatchSummary): number {
 }
 
 /** Batches in their window come first, and so do the locations that hold them. */
-export function groupTraysByLocation(
+export function groupBatchesByLocation(
   summaries: readonly BatchSummary[]
-): TrayGroup[] {
+): LocationGroup[] {
   const sortedSummaries = [...summaries].sort(
     (first, second) => getWindowRank(first) - getWindowRank(second)
   );

@@ -9,23 +9,23 @@ import { Column, Row } from '@/components/ui/Stack';
 import type { BatchSummary } from '@/domain/batch-summary';
 import { describeWindowProgress } from '@/domain/batch-text';
 import { createCountTextSchema } from '@/domain/schemas/observation-form';
-import { formatCount, joinDetails } from '@/domain/text';
+import { formatCount, formatCountChange, joinDetails } from '@/domain/text';
 import { SPACING } from '@/theme/layout';
 
 import { LowerCountNote } from './LowerCountNote';
 
-interface TrayRowProps {
+interface BulkObservationRowProps {
   summary: BatchSummary;
   /** `undefined` while the tray is untouched. */
   countText: string | undefined;
   onChange: (batchId: string, countText: string | undefined) => void;
 }
 
-export const TrayRow = memo(function TrayRow({
+export const BulkObservationRow = memo(function BulkObservationRow({
   summary,
   countText,
   onChange,
-}: TrayRowProps): ReactElement {
+}: BulkObservationRowProps): ReactElement {
   const { batch, latestObservation } = summary;
   const previousCount = latestObservation?.sproutedCount ?? 0;
   const parsedCount =
@@ -34,9 +34,7 @@ export const TrayRow = memo(function TrayRow({
       : createCountTextSchema(batch.seedQuantity).safeParse(countText);
   const countChange = (parsedCount?.data ?? previousCount) - previousCount;
   const changeText =
-    countChange === 0
-      ? 'No change'
-      : `${countChange > 0 ? '+' : '−'}${Math.abs(countChange)}`;
+    countChange === 0 ? 'Same' : formatCountChange(countChange);
 
   return (
     <Column gap="sm" style={styles.row}>
@@ -56,6 +54,8 @@ export const TrayRow = memo(function TrayRow({
           style={batch.seedQuantity > 99 ? styles.wideStepper : styles.stepper}
         >
           <CountStepper
+            // A recycled input would keep the focus and type into another batch.
+            key={batch.id}
             label={`${batch.variety} count`}
             value={countText ?? String(previousCount)}
             maximum={batch.seedQuantity}
@@ -72,7 +72,7 @@ export const TrayRow = memo(function TrayRow({
           />
         ) : (
           <Button
-            label={countChange === 0 ? 'Same' : changeText}
+            label={changeText}
             accessibilityLabel={`${batch.variety}, ${changeText}, counted. Clear`}
             icon="checkmark"
             variant="success"
