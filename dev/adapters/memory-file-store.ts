@@ -1,21 +1,10 @@
+import { concatenateChunks } from '@/services/bytes';
 import type {
   AppendWriter,
   FileStore,
   RangeReader,
   StorageDirectory,
 } from '@/types/files';
-
-function concatenateChunks(chunks: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(
-    chunks.reduce((total, chunk) => total + chunk.length, 0)
-  );
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
 
 /** Files in memory, for the preview and the tests. */
 export class MemoryFileStore implements FileStore {

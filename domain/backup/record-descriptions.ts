@@ -67,7 +67,7 @@ export function getField(value: unknown, fieldName: string): unknown {
     : undefined;
 }
 
-export function quoteText(text: string): string {
+function quoteText(text: string): string {
   return text.length > MAX_QUOTED_LENGTH
     ? `“${text.slice(0, MAX_QUOTED_LENGTH)}…”`
     : `“${text}”`;

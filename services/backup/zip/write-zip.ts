@@ -2,6 +2,7 @@ import JSZip from 'jszip';
 
 import { sumBy } from '@/domain/collections';
 import type { AppendWriter } from '@/types/files';
+import { concatenateChunks } from '../../bytes';
 
 import type { OperationMonitor } from '../operation-monitor';
 import { CENTRAL_HEADER, END_RECORD, LOCAL_HEADER } from './layout';
@@ -23,16 +24,6 @@ export function calculateZipSize(sources: readonly ZipSource[]): number {
     sumBy(sources, ({ name, size }) => headerBytes + 2 * name.length + size) +
     END_RECORD.length
   );
-}
-
-function concatenateChunks(chunks: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(sumBy(chunks, chunk => chunk.length));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }
 
 /** Each entry's content is a promise, which stays pending until its resolver is called. */
