@@ -50,6 +50,16 @@ export class DateFormatter {
 
   /** "6–11 Mar", or "28 Feb – 4 Mar" across months. */
   formatDateRange(startDate: CalendarDate, endDate: CalendarDate): string {
+    if (getYear(startDate) !== getYear(endDate)) {
+      return [startDate, endDate]
+        .map(date =>
+          this.format(parseCalendarDate(date), {
+            ...SHORT_DATE,
+            year: 'numeric',
+          })
+        )
+        .join(' – ');
+    }
     const endText = this.formatShortDate(endDate);
     if (startDate === endDate) return endText;
     if (startDate.slice(0, 7) === endDate.slice(0, 7)) {
@@ -60,10 +70,7 @@ export class DateFormatter {
       const parts = endText.split(new RegExp(`\\b${endDay}\\b`));
       if (parts.length === 2) return parts.join(`${startDay}–${endDay}`);
     }
-    const startText =
-      getYear(startDate) === getYear(endDate)
-        ? this.format(parseCalendarDate(startDate), SHORT_DATE)
-        : this.formatShortDate(startDate);
+    const startText = this.format(parseCalendarDate(startDate), SHORT_DATE);
     return `${startText} – ${endText}`;
   }
 

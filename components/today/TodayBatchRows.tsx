@@ -93,6 +93,10 @@ export function TransplantBatchRow({
     daysLeft < 0
       ? `${formatCount(-daysLeft, 'day')} late`
       : capitalizeText(formatDayDistance(daysLeft));
+  const isDue = daysLeft <= 0;
+  const pill = (
+    <Pill label={dueText} tone={daysLeft < 0 ? 'danger' : 'success'} />
+  );
   return (
     <ListRow
       leading={<RateRing ratePct={summary.germinationRatePct} />}
@@ -101,12 +105,11 @@ export function TransplantBatchRow({
         transplantDate && formatter.formatShortDate(transplantDate),
         batch.location
       )}
-      accessory={
-        <Pill label={dueText} tone={daysLeft < 0 ? 'danger' : 'success'} />
-      }
+      titleBadge={isDue && pill}
+      accessory={!isDue && pill}
       accessoryLabel={dueText}
       control={
-        daysLeft <= 0 && (
+        isDue && (
           <IconButton
             icon="checkmark-done"
             label={`Mark ${batch.variety} done`}

@@ -105,7 +105,7 @@ describe('DateFormatter', () => {
     ['ja-JP', '2027-03-01', '2027-03-03', '3月1日 – 3月3日'],
     ['en-GB', '2027-02-28', '2027-03-04', '28 Feb – 4 Mar'],
     ['en-GB', '2026-01-08', '2026-10-30', '8 Jan – 30 Oct 2026'],
-    ['en-GB', '2026-12-28', '2027-01-04', '28 Dec 2026 – 4 Jan'],
+    ['en-GB', '2026-12-28', '2027-01-04', '28 Dec 2026 – 4 Jan 2027'],
   ])(
     'formats a range in %s from %s to %s',
     (languageTag, startDate, endDate, expectedText) => {

@@ -145,11 +145,11 @@ function TodayContent({ overview }: { overview: TodayOverview }): ReactElement {
       }
       ListFooterComponent={
         <Column gap="md" style={styles.footer}>
-          <ReminderBanner tasks={dueTasks.map(item => item.task)} />
-          <BackupPrompt />
           {hasCountableBatch && windowBatches.length === 0 && (
             <Button variant="secondary" {...bulkObservationAction} />
           )}
+          <ReminderBanner tasks={dueTasks.map(item => item.task)} />
+          <BackupPrompt />
           {!hasCurrentBatch && <NoBatchesState overview={overview} />}
         </Column>
       }
