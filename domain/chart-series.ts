@@ -9,19 +9,17 @@ export interface DayPoint {
   value: number;
 }
 
-/** One point per day, from that day's last value. Days before sowing are left out. */
+/** One point per observation that has a value. Days before sowing are left out. */
 export function buildDaySeries(
   batch: Batch,
   observations: readonly Observation[],
   getValue: (observation: Observation) => number | null
 ): DayPoint[] {
-  const valuesByDay = new Map<number, number>();
-  for (const observation of observations) {
+  return observations.flatMap(observation => {
     const day = calculateObservationDay(batch, observation);
     const value = getValue(observation);
-    if (day !== null && day >= 0 && value !== null) valuesByDay.set(day, value);
-  }
-  return [...valuesByDay].map(([day, value]) => ({ day, value }));
+    return day !== null && day >= 0 && value !== null ? { day, value } : [];
+  });
 }
 
 /** The smallest of 1, 2, 5, 10, 20, 50… that divides `maximum` into three intervals or fewer. */

@@ -5,7 +5,7 @@ import { DayChart } from '@/components/charts/DayChart';
 import { buildDaySeries, calculateTickStep } from '@/domain/chart-series';
 import type { BatchDetail } from '@/services/batch-query.service';
 
-/** Shown once there are heights on two days. */
+/** Shown once there are two heights. */
 export function HeightCard({
   detail: { summary, observations },
 }: {

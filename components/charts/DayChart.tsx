@@ -117,9 +117,9 @@ export function DayChart({
             strokeLinejoin="round"
             strokeLinecap="round"
           />
-          {markedPoints.map(({ day, value }) => (
+          {markedPoints.map(({ day, value }, index) => (
             <Circle
-              key={day}
+              key={index}
               cx={toX(day)}
               cy={toY(value)}
               r={3.5}

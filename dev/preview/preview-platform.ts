@@ -1,3 +1,4 @@
+import { clearDirectory } from '@/services/file-cleanup';
 import { toLocalDate } from '@/domain/dates';
 import { NewerDatabaseError, StorageFullError } from '@/types/errors';
 import type { Clock, Platform } from '@/types/platform';
@@ -63,7 +64,9 @@ export function createPreviewPlatform(options: URLSearchParams): Platform {
         throw new NewerDatabaseError('Simulated: fault=database');
       const repository = await headlessPlatform.openRepository();
       if (dataSetName) await loadDataSet(platform, repository, dataSetName);
+      if (faults.includes('photos')) await clearDirectory(files, 'photos');
       if (faults.includes('disk')) {
+        files.getAvailableBytes = async () => 0;
         repository.commitChanges = () =>
           Promise.reject(new StorageFullError('Simulated: fault=disk'));
       }

@@ -162,3 +162,13 @@ test('backup prompt', async ({ app, page, captureScreen }) => {
   await app.getControl('button', 'Export backup').waitFor();
   await captureScreen('backup-prompt');
 });
+
+test('export faults', async ({ app, captureScreen, sampleDataSet }) => {
+  await openBackupScreen(app, `${sampleDataSet}&fault=disk`);
+  await app.pressButton('Export backup');
+  await captureScreen('backup-no-space');
+  await openBackupScreen(app, `${sampleDataSet}&fault=photos`);
+  await app.pressButton('Export backup');
+  await app.getControl('button', 'Close').waitFor();
+  await captureScreen('backup-missing-photos');
+});

@@ -52,6 +52,9 @@ test('batch editor', async ({ app, captureScreen, sampleDataSet }) => {
   await app.pressButton('Use last quantity and offsets');
   await app.getControl('switch', 'Repeat this sowing').click();
   await captureScreen('batch-editor-full', 2.4);
+  await app.pressButton(/^Sow date/);
+  await captureScreen('date-sheet');
+  await app.pressButton('Cancel');
   await app.pressButton(/^Use starter offsets/);
   await captureScreen('batch-editor-offsets');
   await app.pressButton('Cancel');

@@ -211,13 +211,14 @@ describe('chart series', () => {
     ]);
   });
 
-  it('keeps the last value of a day', () => {
+  it('keeps both values of one day', () => {
     const observations = [
       ...buildDailyObservations(5, [3]),
       ...buildDailyObservations(5, [7]),
     ];
 
     expect(buildDaySeries(buildBatch(), observations, getCount)).toEqual([
+      { day: 5, value: 3 },
       { day: 5, value: 7 },
     ]);
   });
