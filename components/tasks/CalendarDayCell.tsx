@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Mark, MARK_LABELS } from '@/components/charts/Legend';
@@ -26,7 +26,7 @@ interface CalendarDayCellProps {
   onSelect: (date: CalendarDate) => void;
 }
 
-export function CalendarDayCell({
+export const CalendarDayCell = memo(function CalendarDayCell({
   day: { date, entries },
   isSelected,
   hasWeekday,
@@ -82,7 +82,7 @@ export function CalendarDayCell({
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyleHook(colors => ({
   cell: {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 
 import { OpenTaskList } from '@/components/tasks/OpenTaskList';
 import { ReminderBanner } from '@/components/tasks/ReminderBanner';
@@ -13,6 +13,7 @@ import { useToday } from '@/contexts/ServicesContext';
 import { formatInteger } from '@/domain/text';
 import { useQuery } from '@/hooks/useQuery';
 import { useViewStore } from '@/hooks/useViewStore';
+import type { CalendarDate } from '@/types/records';
 
 const VIEW_OPTIONS = [
   { value: 'calendar', label: 'Calendar' },
@@ -26,6 +27,10 @@ export function TasksScreen(): ReactElement {
   // A selection lasts for the day on which it was made.
   const [selection, setSelection] = useState({ date: today, madeOn: today });
   const selectedDate = selection.madeOn === today ? selection.date : today;
+  const selectDate = useCallback(
+    (date: CalendarDate) => setSelection({ date, madeOn: today }),
+    [today]
+  );
   const query = useQuery(services => services.taskQueries.listOpenTasks());
 
   const header = (
@@ -48,7 +53,7 @@ export function TasksScreen(): ReactElement {
         <TaskCalendar
           header={header}
           selectedDate={selectedDate}
-          onSelect={date => setSelection({ date, madeOn: today })}
+          onSelect={selectDate}
         />
       ) : (
         <QueryContent query={query}>
