@@ -49,7 +49,7 @@ export function GerminationCard({
   return (
     <ChartCard
       title="Germination"
-      headline={hasWindow(batch) ? 'Your window is shaded' : undefined}
+      headline={hasWindow(batch) ? 'Window in gold' : undefined}
     >
       <DayChart
         summary={`Germination curve: first sprout on day ${firstSproutDay}, now ${formatRate(summary.germinationRatePct)}`}

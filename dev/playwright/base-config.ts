@@ -8,7 +8,7 @@ const repositoryDirectory = path.resolve(__dirname, '../..');
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
-/** Runs the preview, or reuses one that already listens on `PREVIEW_PORT`. */
+/** Runs the preview or, outside CI, reuses one that already listens on `PREVIEW_PORT`. */
 export const BASE_CONFIG = {
   outputDir: path.join(repositoryDirectory, 'test-results', port),
   // The first page waits for Metro to build the bundle.
@@ -29,7 +29,7 @@ export const BASE_CONFIG = {
     port: Number(port),
     // CI turns off hot reloading, which would reset a page in the middle of a test.
     env: { BROWSER: 'none', CI: '1' },
-    reuseExistingServer: true,
+    reuseExistingServer: !process.env['CI'],
     timeout: 120_000,
   },
 } satisfies PlaywrightTestConfig;
