@@ -1,5 +1,5 @@
-import { clearDirectory } from '@/services/file-cleanup';
 import { toLocalDate } from '@/domain/dates';
+import { clearDirectory } from '@/services/file-cleanup';
 import { NewerDatabaseError, StorageFullError } from '@/types/errors';
 import type { Clock, Platform } from '@/types/platform';
 import type { Repository } from '@/types/repository';
