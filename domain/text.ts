@@ -103,9 +103,14 @@ export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+type OptionalText = string | null | undefined | false;
+
+/** Joins the non-empty parts with commas, at which a screen reader pauses. */
+export function joinLabelParts(parts: readonly OptionalText[]): string {
+  return parts.filter(Boolean).join(', ');
+}
+
 /** Joins the non-empty parts with a middle dot. */
-export function joinDetails(
-  ...parts: (string | null | undefined | false)[]
-): string {
+export function joinDetails(...parts: OptionalText[]): string {
   return parts.filter(Boolean).join(' · ');
 }

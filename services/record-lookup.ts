@@ -1,5 +1,11 @@
 // Reads that throw when a record is missing or read-only.
-import type { Batch, Observation, Season, Task } from '@/types/records';
+import type {
+  Batch,
+  Observation,
+  Season,
+  Settings,
+  Task,
+} from '@/types/records';
 import type { Repository } from '@/types/repository';
 
 import { RuleError } from './errors';
@@ -44,6 +50,12 @@ export function assertSeasonOpen(season: Season): void {
     `Season is archived: seasonId=${season.id}`,
     `“${season.name}” is archived. Restore the season to make changes.`
   );
+}
+
+export async function loadSettings(repository: Repository): Promise<Settings> {
+  const settings = await repository.findSettings();
+  if (!settings) throw new Error('The settings table has no row');
+  return settings;
 }
 
 export async function loadBatch(

@@ -2,28 +2,23 @@ import { listIds } from '@/domain/collections';
 import { createStarterOffsetExamples } from '@/domain/initial-records';
 import type { StarterOffsetInput } from '@/domain/schemas/offsets-form';
 import { settingsSchema, starterOffsetSchema } from '@/domain/schemas/records';
-import type { Settings, StarterOffset, TimeOfDay } from '@/types/records';
+import type { StarterOffset, TimeOfDay } from '@/types/records';
 
 import type { Appearance } from './device-state';
+import { loadSettings } from './record-lookup';
 import type { ServiceContext } from './service-context';
 
 export class SettingsService {
   constructor(private readonly context: ServiceContext) {}
 
-  async getSettings(): Promise<Settings> {
-    const settings = await this.context.repository.findSettings();
-    if (!settings) throw new Error('The settings table has no row');
-    return settings;
-  }
-
   async getReminderDefaultTime(): Promise<TimeOfDay> {
-    return (await this.getSettings()).reminderDefaultTime;
+    return (await loadSettings(this.context.repository)).reminderDefaultTime;
   }
 
   setReminderDefaultTime(reminderDefaultTime: TimeOfDay): Promise<void> {
     return this.context.runWrite(async () => {
       const settings = settingsSchema.parse({
-        ...(await this.getSettings()),
+        ...(await loadSettings(this.context.repository)),
         reminderDefaultTime,
       });
       await this.context.repository.commitChanges({ upserts: { settings } });

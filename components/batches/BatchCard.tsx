@@ -15,6 +15,7 @@ import type { BatchListItem } from '@/domain/batch-list';
 import { describeNextStep, describeSowing } from '@/domain/batch-text';
 import { formatSeasonTitle } from '@/domain/seasons';
 import {
+  joinLabelParts,
   describeRate,
   abbreviateText,
   joinDetails,
@@ -59,7 +60,7 @@ export function BatchCard({ item, onPress }: BatchCardProps): ReactElement {
   ];
 
   return (
-    <Touchable label={label.filter(Boolean).join(', ')} onPress={onPress}>
+    <Touchable label={joinLabelParts(label)} onPress={onPress}>
       <Card style={styles.card}>
         <Row gap="md">
           <BatchThumbnail item={item} />

@@ -7,6 +7,7 @@ import { useFormatter } from '@/contexts/ServicesContext';
 import { createStyleHook } from '@/contexts/ThemeContext';
 import { calculateBatchDates, hasWindow } from '@/domain/batch-dates';
 import type { BatchSummary } from '@/domain/batch-summary';
+import { joinLabelParts } from '@/domain/text';
 import { RADIUS, SPACING } from '@/theme/layout';
 
 const CIRCLE_SIZE = 32;
@@ -70,9 +71,11 @@ export function StageStepper({
           <View
             key={label}
             accessible
-            aria-label={[label, dateText, isCurrent && 'current stage']
-              .filter(Boolean)
-              .join(', ')}
+            aria-label={joinLabelParts([
+              label,
+              dateText,
+              isCurrent && 'current stage',
+            ])}
             style={styles.stage}
           >
             <View style={styles.track}>

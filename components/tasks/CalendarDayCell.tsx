@@ -7,6 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter, useToday } from '@/contexts/ServicesContext';
 import { createStyleHook } from '@/contexts/ThemeContext';
 import type { CalendarDay } from '@/domain/calendar';
+import { joinLabelParts } from '@/domain/text';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/theme/layout';
 import type { CalendarDate } from '@/types/records';
 
@@ -45,7 +46,7 @@ export const CalendarDayCell = memo(function CalendarDayCell({
   ];
   return (
     <Touchable
-      label={label.filter(Boolean).join(', ')}
+      label={joinLabelParts(label)}
       aria-selected={isSelected}
       onPress={() => onSelect(date)}
       style={styles.cell}

@@ -12,7 +12,7 @@ import { useFormatter, useToday } from '@/contexts/ServicesContext';
 import { toLocalDate } from '@/domain/dates';
 import { isOverdue } from '@/domain/task-list';
 import { describeRepeat, type TaskListItem } from '@/domain/task-list';
-import { joinDetails } from '@/domain/text';
+import { joinLabelParts, joinDetails } from '@/domain/text';
 import { useAction } from '@/hooks/useAction';
 import { useTaskActions } from '@/hooks/useTaskActions';
 import { SPACING } from '@/theme/layout';
@@ -92,15 +92,13 @@ export function TaskRow({
         onPress={() => runAction(toggleTask)}
       />
       <Touchable
-        label={[
+        label={joinLabelParts([
           task.title,
           isLate && 'overdue',
           dueText,
           details,
           hasReminder && 'reminder on',
-        ]
-          .filter(Boolean)
-          .join(', ')}
+        ])}
         onPress={onPress}
         style={styles.text}
       >

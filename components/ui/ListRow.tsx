@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { joinLabelParts } from '@/domain/text';
 
 import type { ColorName } from '@/theme/colors';
 import { SPACING } from '@/theme/layout';
@@ -74,7 +75,7 @@ export function ListRow({
     <View style={styles.row}>
       {onPress ? (
         <Touchable
-          label={[title, detail, accessoryLabel].filter(Boolean).join(', ')}
+          label={joinLabelParts([title, detail, accessoryLabel])}
           onPress={onPress}
           style={contentStyle}
         >

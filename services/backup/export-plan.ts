@@ -13,6 +13,7 @@ import type { RecordCounts, RecordSet } from '@/types/records';
 import type { Repository } from '@/types/repository';
 
 import { listPhotoPaths } from '../photo-paths';
+import { loadSettings } from '../record-lookup';
 import type { ServiceContext } from '../service-context';
 import type { OperationMonitor } from './operation-monitor';
 import { calculateZipSize, type ZipSource } from './zip/write-zip';
@@ -33,15 +34,13 @@ export interface ExportPlan {
 export async function loadRecordSet(
   repository: Repository
 ): Promise<RecordSet> {
-  const settings = await repository.findSettings();
-  if (!settings) throw new Error('The settings table has no row');
   return {
     seasons: await repository.findSeasons(),
     batches: await repository.findBatches(),
     observations: await repository.findObservations(),
     tasks: await repository.findTasks(),
     starterOffsets: await repository.findStarterOffsets(),
-    settings,
+    settings: await loadSettings(repository),
   };
 }
 
