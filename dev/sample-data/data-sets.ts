@@ -2,6 +2,7 @@ import type { CalendarDate, RecordSet } from '@/types/records';
 
 import {
   createChartCases,
+  createDueBatches,
   createLongTextSeasons,
   createNothingDue,
 } from './edge-cases';
@@ -13,7 +14,8 @@ export const DATA_SETS: Record<string, (today: CalendarDate) => RecordSet> = {
   sample: createSampleSeasons,
   'long-text': createLongTextSeasons,
   charts: createChartCases,
-  quiet: createNothingDue,
+  'nothing-due': createNothingDue,
+  'due-batches': createDueBatches,
   usual: today => generateSeasons(today, { batchCount: 80 }),
   large: today => generateSeasons(today, { batchCount: 800 }),
   'ten-seasons': today =>

@@ -1,3 +1,4 @@
+import { toInstant } from '@/domain/dates';
 import type { CalendarDate, RecordSet } from '@/types/records';
 
 import { RecordSetBuilder, type BatchSample } from './record-set-builder';
@@ -85,5 +86,31 @@ export function createNothingDue(today: CalendarDate): RecordSet {
     seedQuantity: 20,
     offsets: [5, 10, 42],
   });
+  return builder.records;
+}
+
+/** A sowing planned for today, and transplants that are late and due today. */
+export function createDueBatches(today: CalendarDate): RecordSet {
+  const builder = new RecordSetBuilder(today);
+  const season = builder.activeSeason;
+  builder.addBatch(season, today, {
+    variety: 'Runner bean',
+    location: 'Greenhouse',
+    seedQuantity: 12,
+    offsets: [5, 10, 28],
+    updatedAt: toInstant(builder.getDate(-7), '12:00'),
+  });
+  for (const [variety, sowDay] of [
+    ['Little Gem lettuce', -31],
+    ['Kale', -28],
+  ] as const) {
+    builder.addBatch(season, builder.getDate(sowDay), {
+      variety,
+      location: 'Cold frame',
+      seedQuantity: 24,
+      offsets: [3, 8, 28],
+      counts: [[5, 20]],
+    });
+  }
   return builder.records;
 }

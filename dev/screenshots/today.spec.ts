@@ -26,9 +26,14 @@ test('today', async ({ app, captureScreen, sampleDataSet }) => {
   await captureScreen('task-completed');
 });
 
-test('quiet day', async ({ app, captureScreen }) => {
-  await app.openApp('data=quiet');
-  await captureScreen('today-quiet');
+test('due batches', async ({ app, captureScreen }) => {
+  await app.openApp('data=due-batches');
+  await captureScreen('today-due-batches');
+});
+
+test('nothing due', async ({ app, captureScreen }) => {
+  await app.openApp('data=nothing-due');
+  await captureScreen('today-nothing-due');
 });
 
 test('errors', async ({ app, captureScreen }) => {

@@ -60,7 +60,7 @@ describe('Today', () => {
     }
   );
 
-  it('shows the next event on a quiet day', async () => {
+  it('shows the next event when nothing is due', async () => {
     await renderWithTask({
       batch: { sowDate: null },
       dueAt: '2027-03-12T09:00:00.000Z',

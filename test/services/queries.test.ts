@@ -54,7 +54,7 @@ describe('Today', () => {
     expect(await services.today.countDueTasks()).toBe(2);
   });
 
-  it('names the next event on a quiet day', async () => {
+  it('names the next event when nothing is due', async () => {
     await addBatch({ sowDate: '2027-03-08' });
     await services.tasks.createTask(
       buildTaskInput({ dueAt: '2027-03-20T09:00:00.000Z' })
